@@ -1,0 +1,56 @@
+// These packages ship ES modules or JSX, which Jest must transform.
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'uuid',
+  'd3-',
+  'internmap',
+  'flatbush',
+  'flatqueue',
+  'p-limit',
+  'yocto-queue',
+  '@exodus',
+];
+
+const sharedOptions = {
+  moduleDirectories: ['node_modules', 'src'],
+  roots: [
+    '<rootDir>/src',
+    '<rootDir>/dev',
+    '<rootDir>/scripts',
+    '<rootDir>/test',
+    '<rootDir>/benchmarks',
+  ],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+  ],
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testMatch: ['**/*.test.ts'],
+      transform: {
+        '\\.[cm]?[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }],
+      },
+      setupFiles: ['<rootDir>/test/setUpProperties.ts'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: ['**/*.test.tsx'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFilesAfterEnv: ['<rootDir>/test/setUpApp.ts'],
+    },
+  ],
+};

@@ -1,0 +1,5 @@
+/** Unencrypted storage for small values that hold no location. */
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
