@@ -20,13 +20,7 @@ const TRANSFORMED_PACKAGES = [
 
 const sharedOptions = {
   moduleDirectories: ['node_modules', 'src'],
-  roots: [
-    '<rootDir>/src',
-    '<rootDir>/dev',
-    '<rootDir>/scripts',
-    '<rootDir>/test',
-    '<rootDir>/benchmarks',
-  ],
+  modulePathIgnorePatterns: ['<rootDir>/.cache/'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
   ],
