@@ -1,1 +1,3 @@
-export const recording = {} as const;
+export const recording = {
+  channels: { status: 'Drive in progress', alerts: 'Recording alerts' },
+} as const;

@@ -18,6 +18,7 @@ export const CREATE_DRIVES: string[] = [
     thumbnail_gap_indexes TEXT NOT NULL DEFAULT '[]'
   )`,
   `CREATE INDEX drives_by_start ON drives (state, started_at DESC, id DESC)`,
+  // A drive in progress holds its samples as reported. Finishing replaces them with the filtered track.
   `CREATE TABLE track_points (
     drive_id TEXT NOT NULL REFERENCES drives (id) ON DELETE CASCADE,
     t INTEGER NOT NULL,
@@ -29,8 +30,8 @@ export const CREATE_DRIVES: string[] = [
     acc_m REAL NOT NULL,
     PRIMARY KEY (drive_id, t)
   ) WITHOUT ROWID`,
-  // The two tables below have a row only for the drive in progress. They are separate because
-  // the checkpoint is rewritten at every sample and a planned route can be megabytes long.
+  // The two tables below are separate because the checkpoint is rewritten at every sample, and a
+  // planned route can be megabytes long.
   `CREATE TABLE recording_checkpoints (
     drive_id TEXT PRIMARY KEY NOT NULL REFERENCES drives (id) ON DELETE CASCADE,
     checkpoint_json TEXT NOT NULL
