@@ -21,3 +21,10 @@ export interface GpxDocument {
   routes: GpxPath[];
   waypointCount: number;
 }
+
+/** A path that the user can save as a route. */
+export interface GpxEntry extends GpxPath {
+  pointCount: number;
+  /** The gaps between segments add nothing. */
+  distanceM: number;
+}
