@@ -8,6 +8,8 @@ export const CREATE_DRIVES: string[] = [
     started_at TEXT NOT NULL,
     ended_at TEXT,
     utc_offset_minutes INTEGER NOT NULL,
+    local_month TEXT GENERATED ALWAYS AS
+      (strftime('%Y-%m', started_at, utc_offset_minutes || ' minutes')) STORED,
     state TEXT NOT NULL CHECK (state IN ('recording', 'paused', 'finished')),
     sample_sec INTEGER NOT NULL,
     distance_m REAL NOT NULL DEFAULT 0,
@@ -17,7 +19,8 @@ export const CREATE_DRIVES: string[] = [
     thumbnail_polyline TEXT NOT NULL DEFAULT '',
     thumbnail_gap_indexes TEXT NOT NULL DEFAULT '[]'
   )`,
-  `CREATE INDEX drives_by_start ON drives (state, started_at DESC, id DESC)`,
+  `CREATE INDEX drives_by_month
+    ON drives (state, local_month, started_at, id, distance_m, moving_s)`,
   // A drive in progress holds its samples as reported. Finishing replaces them with the filtered track.
   `CREATE TABLE track_points (
     drive_id TEXT NOT NULL REFERENCES drives (id) ON DELETE CASCADE,
