@@ -1,4 +1,13 @@
-import { isValidCoordinate, type Coordinate } from 'domain/geometry/coordinate';
+import {
+  isValidCoordinate,
+  normalizeDegrees,
+  type Coordinate,
+} from 'domain/geometry/coordinate';
+import {
+  measureDistanceM,
+  METERS_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+} from 'domain/geometry/geodesy';
 import type { SampleInterval } from 'domain/settings/settings';
 
 import type { TrackPoint } from './drive';
@@ -34,4 +43,29 @@ export function isSampleDue(
 ): boolean {
   const intervalMs = sampleSec * 1000;
   return elapsedMs >= intervalMs - Math.min(intervalMs * 0.2, 800);
+}
+
+export function measureIntervalS(from: LocationFix, to: LocationFix): number {
+  return (to.t - from.t) / 1000;
+}
+
+/** The straight-line speed between two fixes, whatever speed they report. */
+export function deriveSpeedMs(from: LocationFix, to: LocationFix): number {
+  return measureDistanceM(from, to) / measureIntervalS(from, to);
+}
+
+export interface Vector {
+  east: number;
+  north: number;
+}
+
+/** In metres, in the tangent plane at `from`. */
+export function measureDisplacement(from: Coordinate, to: Coordinate): Vector {
+  return {
+    east:
+      normalizeDegrees(to.lng - from.lng) *
+      Math.cos(from.lat * RADIANS_PER_DEGREE) *
+      METERS_PER_DEGREE,
+    north: (to.lat - from.lat) * METERS_PER_DEGREE,
+  };
 }

@@ -1,0 +1,67 @@
+import type { TrackPoint } from 'domain/recording/drive';
+import { EMPTY_LIVE_TRACK, extendLiveTrack } from 'domain/recording/liveTrack';
+import {
+  createRouteFollower,
+  type RouteFollower,
+  type RouteProgress,
+} from 'domain/recording/routeFollower';
+import { storageApi } from 'store/queries/storageApi';
+import {
+  driveClosed,
+  driveOpened,
+  driveUpdated,
+  writeStatusChanged,
+} from 'store/slices/recordingSlice';
+import type { AppThunk } from 'store/thunk';
+
+/** Mirrors the recorder's events into the store, and returns the function that stops it. */
+export function connectRecorder(): AppThunk<() => void> {
+  return (dispatch, getState, { recorder }) => {
+    let follower: RouteFollower | null = null;
+
+    function followPoints(points: TrackPoint[]): RouteProgress | null {
+      for (const point of points) follower?.moveTo(point);
+      return follower && follower.getProgress();
+    }
+
+    return recorder.subscribe((event) => {
+      switch (event.type) {
+        case 'opened': {
+          const { snapshot, points, plannedRoute, isRecovered } = event;
+          follower = plannedRoute && createRouteFollower(plannedRoute);
+          dispatch(
+            driveOpened({
+              snapshot,
+              plannedRoute,
+              isRecovered,
+              track: extendLiveTrack(EMPTY_LIVE_TRACK, points),
+              routeProgress: followPoints(points),
+            }),
+          );
+          break;
+        }
+        case 'updated': {
+          const { snapshot, track } = getState().recording;
+          // The task can run before `restore`, which then reports the whole drive.
+          if (!snapshot) break;
+          dispatch(
+            driveUpdated({
+              snapshot: event.snapshot,
+              track: extendLiveTrack(track, event.points),
+              routeProgress: followPoints(event.points),
+            }),
+          );
+          break;
+        }
+        case 'closed':
+          follower = null;
+          dispatch(driveClosed({ isLimitReached: event.isLimitReached }));
+          dispatch(storageApi.util.invalidateTags(['Drives', 'Memories']));
+          break;
+        case 'writeStatusChanged':
+          dispatch(writeStatusChanged(event.isFailing));
+          break;
+      }
+    });
+  };
+}
