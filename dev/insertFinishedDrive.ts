@@ -1,5 +1,6 @@
+import { encodeThumbnail } from 'domain/geometry/simplifyPath';
 import type { Drive, TrackPoint } from 'domain/recording/drive';
-import { createThumbnail } from 'domain/recording/trackSegments';
+import { splitIntoSegments } from 'domain/recording/trackSegments';
 import type { SqlExecutor } from 'services/interfaces/database';
 import { insertTrackPoints } from 'services/storage/driveRows';
 
@@ -9,7 +10,7 @@ export async function insertFinishedDrive(
   drive: Drive,
   points: readonly TrackPoint[] = [],
 ): Promise<void> {
-  const thumbnail = createThumbnail(points);
+  const thumbnail = encodeThumbnail(splitIntoSegments(points));
   await executor.run(
     `INSERT INTO drives (id, route_id, name, started_at, ended_at, utc_offset_minutes, state,
        sample_sec, distance_m, moving_s, max_speed_ms, ascent_m, thumbnail_polyline,
