@@ -1,6 +1,6 @@
 import type { Coordinate } from './coordinate';
-import { measureHeadingChanges } from './curvature';
 import { measureLine, sliceLine, type MeasuredLine } from './lineMeasure';
+import { findTurns, type Turn } from './turns';
 
 /** From straight to tight. */
 export type CurvatureLevel = 0 | 1 | 2 | 3;
@@ -11,87 +11,93 @@ export interface CurvatureRun {
   coordinates: Coordinate[];
 }
 
-const MIN_WINDOW_M = 300;
-const MAX_WINDOW_COUNT = 300;
-const MIN_VERTEX_SPACING_M = 40;
-const HEADING_DEADBAND_DEGREES = 8;
+const MIN_WINDOW_M = 400;
+export const MAX_RUN_COUNT = 300;
 /** Degrees of turning per kilometre from which levels 1, 2 and 3 apply. */
-const LEVEL_THRESHOLDS = [200, 330, 480];
-const MIN_BEND_DEGREES = 20;
+const LEVEL_THRESHOLDS = [140, 250, 380];
+/** A line with a longer mean edge has lost bends to simplification. */
+const FULL_DETAIL_EDGE_M = 150;
+
+const MIN_BEND_DEGREES = 15;
 const MAX_STRAIGHT_IN_BEND_M = 150;
 
-interface Turn {
-  distanceM: number;
-  /** Positive to the right. */
-  degrees: number;
+function getLevel(degreesPerKm: number): CurvatureLevel {
+  return LEVEL_THRESHOLDS.filter((threshold) => degreesPerKm >= threshold)
+    .length as CurvatureLevel;
 }
 
-function findTurns({ vertices, distancesM }: MeasuredLine): Turn[] {
-  const indexes = [0];
-  let lastM = 0;
-  for (let index = 1; index < vertices.length; index++) {
-    if (distancesM[index] - lastM < MIN_VERTEX_SPACING_M) continue;
-    indexes.push(index);
-    lastM = distancesM[index];
-  }
-  const turns: Turn[] = [];
-  let pending = 0;
-  measureHeadingChanges(indexes.map((index) => vertices[index])).forEach(
-    (change, index) => {
-      pending += change;
-      const excess = Math.abs(pending) - HEADING_DEADBAND_DEGREES;
-      if (excess <= 0) return;
-      const degrees = Math.sign(pending) * excess;
-      pending -= degrees;
-      turns.push({ distanceM: distancesM[indexes[index]], degrees });
-    },
+/** The level of each of the windows of equal length that make up `line`. */
+function computeWindowLevels(
+  line: MeasuredLine,
+  maxWindowCount: number,
+): CurvatureLevel[] {
+  const meanEdgeM = line.lengthM / (line.vertices.length - 1);
+  const windowCount = Math.max(
+    1,
+    Math.floor(
+      Math.min(
+        maxWindowCount,
+        line.lengthM / Math.max(MIN_WINDOW_M, meanEdgeM),
+      ),
+    ),
   );
-  return turns;
-}
+  const windowM = line.lengthM / windowCount;
 
-/** Splits `line` into at most 300 contiguous runs of one curvature level each. */
-export function splitByCurvature(line: readonly Coordinate[]): CurvatureRun[] {
-  if (line.length < 2) return [];
-  const measuredLine = measureLine(line);
-  const windowCount = Math.min(
-    MAX_WINDOW_COUNT,
-    Math.max(1, Math.floor(measuredLine.lengthM / MIN_WINDOW_M)),
-  );
-  const windowM = measuredLine.lengthM / windowCount;
   const windowDegrees = new Array<number>(windowCount).fill(0);
-  for (const { distanceM, degrees } of findTurns(measuredLine)) {
+  for (const { distanceM, degrees } of findTurns(line)) {
     windowDegrees[Math.floor(distanceM / windowM)] += Math.abs(degrees);
   }
-  const levels = windowDegrees.map(
-    (degrees) =>
-      LEVEL_THRESHOLDS.filter((limit) => (degrees * 1000) / windowM >= limit)
-        .length as CurvatureLevel,
+
+  // On roads, the turning that survives simplification falls roughly with the square root of the edge length.
+  const detailFactor = Math.sqrt(Math.max(1, meanEdgeM / FULL_DETAIL_EDGE_M));
+  return windowDegrees.map((degrees) =>
+    getLevel((degrees * detailFactor) / (windowM / 1000)),
   );
+}
+
+/**
+ * Splits `line` into contiguous runs of one curvature level each. One vertex gives no run.
+ * @param maxRunCount May be fractional, for lines that share a budget. Under 1 it still gives one run.
+ */
+export function splitByCurvature(
+  line: readonly Coordinate[],
+  maxRunCount: number = MAX_RUN_COUNT,
+): CurvatureRun[] {
+  if (line.length < 2) return [];
+  const measuredLine = measureLine(line);
+  const levels = computeWindowLevels(measuredLine, maxRunCount);
+
   const runs: CurvatureRun[] = [];
   let startM = 0;
   levels.forEach((level, index) => {
     if (levels[index + 1] === level) return;
-    const endM = (index + 1) * windowM;
+    const endM = measuredLine.lengthM * ((index + 1) / levels.length);
     runs.push({ level, coordinates: sliceLine(measuredLine, startM, endM) });
     startM = endM;
   });
   return runs;
 }
 
+function continuesBend(previousTurn: Turn, turn: Turn): boolean {
+  return (
+    Math.sign(previousTurn.degrees) === Math.sign(turn.degrees) &&
+    turn.distanceM - previousTurn.distanceM <= MAX_STRAIGHT_IN_BEND_M
+  );
+}
+
+/** A bend is a sequence of turns in one direction. Junction turns count too, since a line does not mark them. */
 export function countBends(line: readonly Coordinate[]): number {
   if (line.length < 3) return 0;
-  const bends: Turn[] = [];
-  for (const turn of findTurns(measureLine(line))) {
-    const bend = bends[bends.length - 1];
-    if (
-      bend &&
-      bend.degrees * turn.degrees > 0 &&
-      turn.distanceM - bend.distanceM <= MAX_STRAIGHT_IN_BEND_M
-    ) {
-      bend.degrees += turn.degrees;
-      bend.distanceM = turn.distanceM;
-    } else bends.push({ ...turn });
-  }
-  return bends.filter(({ degrees }) => Math.abs(degrees) >= MIN_BEND_DEGREES)
-    .length;
+  const turns = findTurns(measureLine(line));
+
+  let bendCount = 0;
+  let bendDegrees = 0;
+  turns.forEach((turn, index) => {
+    bendDegrees += Math.abs(turn.degrees);
+    const nextTurn = turns[index + 1];
+    if (nextTurn && continuesBend(turn, nextTurn)) return;
+    if (bendDegrees >= MIN_BEND_DEGREES) bendCount++;
+    bendDegrees = 0;
+  });
+  return bendCount;
 }

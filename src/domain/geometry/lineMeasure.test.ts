@@ -2,7 +2,12 @@ import * as fc from 'fast-check';
 
 import { buildWindingLine } from '../../../test/builders/buildRoute';
 import { measureLineLengthM } from './line';
-import { getPositionAt, measureLine, sliceLine } from './lineMeasure';
+import {
+  getPositionAt,
+  measureLine,
+  measureSegments,
+  sliceLine,
+} from './lineMeasure';
 
 const CORNER = [
   { lat: 46, lng: 10 },
@@ -45,4 +50,16 @@ test('a slice is as long as the interval between its ends', () => {
       ).toBeCloseTo(lengthM, 1);
     }),
   );
+});
+
+test('a gap between segments adds no distance', () => {
+  const line = measureSegments([
+    [CORNER[0], CORNER[1]],
+    [
+      { lat: 47, lng: 10 },
+      { lat: 47.002, lng: 10 },
+    ],
+  ]);
+
+  expect(getPositionAt(line, line.lengthM * 0.75).lat).toBeCloseTo(47.001, 6);
 });

@@ -10,10 +10,29 @@ export interface MeasuredLine {
   lengthM: number;
 }
 
-/** @param vertices At least two. */
+/** @param vertices At least one. */
 export function measureLine(vertices: readonly Coordinate[]): MeasuredLine {
   const distancesM = accumulateDistancesM(vertices);
   return { vertices, distancesM, lengthM: distancesM[distancesM.length - 1] };
+}
+
+/**
+ * Joins segments into one line in which each gap is an edge of no length.
+ * @param segments At least one vertex in total.
+ */
+export function measureSegments(
+  segments: readonly (readonly Coordinate[])[],
+): MeasuredLine {
+  const distancesM: number[] = [];
+  let lengthM = 0;
+  for (const segment of segments) {
+    const startM = lengthM;
+    for (const distanceM of accumulateDistancesM(segment)) {
+      lengthM = startM + distanceM;
+      distancesM.push(lengthM);
+    }
+  }
+  return { vertices: segments.flat(), distancesM, lengthM };
 }
 
 /** The last edge that starts at or before `distanceM`, by binary search. */
