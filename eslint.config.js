@@ -2,19 +2,20 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
 const LAYERS = [
-  'domain',
-  'services',
-  'store',
-  'hooks',
-  'components',
-  'screens',
+  ['domain'],
+  ['services'],
+  ['store'],
+  ['hooks', 'components'],
+  ['screens'],
 ];
 
+const toPaths = (directories) => directories.map((name) => `./src/${name}`);
+
 const layerZones = LAYERS.slice(0, -1).map((layer, index) => ({
-  target: `./src/${layer}`,
-  from: LAYERS.slice(index + 1).map((higherLayer) => `./src/${higherLayer}`),
+  target: toPaths(layer),
+  from: toPaths(LAYERS.slice(index + 1).flat()),
   message:
-    'Imports point one way: screens, components, hooks, store, services, domain.',
+    'Imports point one way: screens, hooks and components, store, services, domain.',
 }));
 
 const NATIVE_SERVICE_MODULES = [

@@ -1,1 +1,55 @@
-export const common = {} as const;
+export const common = {
+  appName: 'Bendwise',
+  tagline: 'Curvy road finder',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  rename: 'Rename',
+  retry: 'Try again',
+  save: 'Save',
+  undo: 'Undo',
+  openMenu: 'Open menu',
+  openSettings: 'Open settings',
+  clearSearch: 'Clear search',
+  textRequired: 'Type something first.',
+  saveFailed: 'That could not be saved. Nothing is lost, so try again.',
+  discardTitle: 'Discard what you typed?',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  crashTitle: 'Something went wrong',
+  crashMessage:
+    'Your saved routes and drives are safe, and a recording carries on.',
+  startFailedTitle: 'Bendwise could not start',
+  startFailedMessage:
+    'Your settings could not be read. Nothing has been changed.',
+  settingsSaveFailed:
+    'That change could not be stored, so it lasts only until you close the app.',
+  openStreetMapCredit: '© OpenStreetMap contributors',
+  menu: {
+    RoadBook: 'Road Book',
+    Plan: 'Plan',
+    Library: 'Library',
+    Record: 'Record',
+    Drives: 'Drives',
+    Stats: 'Stats',
+    Settings: 'Settings',
+    Pro: 'Pro',
+  },
+  map: {
+    type: 'Map type',
+    types: {
+      normal: 'Normal',
+      satellite: 'Satellite',
+      terrain: 'Terrain',
+      hybrid: 'Hybrid',
+    },
+    start: 'Start',
+    finish: 'Finish',
+    passThrough: 'Pass-through point {{number}}',
+    straight: 'Straight',
+    tight: 'Tight',
+    legend:
+      'Line colours run from blue for straight road to red for tight bends',
+  },
+} as const;

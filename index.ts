@@ -1,0 +1,4 @@
+import { createDeviceAdapters } from 'services/adapters/createDeviceAdapters';
+import { startApp } from 'startApp';
+
+startApp(createDeviceAdapters());

@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppMap, type AppMapProps } from 'components/map/AppMap';
+import { colors, radius, sizes, spacing } from 'theme';
+
+import { NavigationButton, type NavigationKind } from './NavigationButton';
+import { PageBody, type PageBodyProps } from './PageBody';
+
+interface Props extends PageBodyProps {
+  navigationKind: NavigationKind;
+  map: Omit<AppMapProps, 'insets'>;
+  /** Share of the screen's height that the map takes. */
+  mapHeightFraction?: number;
+  /** Floating controls along the top of the map, after the navigation button. */
+  actions?: ReactNode;
+  /** Floating content along the bottom of the map. */
+  mapFooter?: ReactNode;
+}
+
+/** A map with floating controls above a panel of content. */
+export function MapPage({
+  navigationKind,
+  map,
+  mapHeightFraction = 0.42,
+  actions,
+  mapFooter,
+  ...bodyProps
+}: Props): ReactElement {
+  const controlsTop = useSafeAreaInsets().top + spacing.sm;
+  return (
+    <View style={styles.page}>
+      <View style={{ height: `${mapHeightFraction * 100}%` }}>
+        <AppMap
+          {...map}
+          insets={{ top: controlsTop + sizes.touchTarget, bottom: radius.xl }}
+        />
+        <View style={[styles.controls, { top: controlsTop }]}>
+          <NavigationButton kind={navigationKind} isFloating />
+          <View style={styles.actions}>{actions}</View>
+        </View>
+        <View style={[styles.controls, styles.mapFooter]}>{mapFooter}</View>
+      </View>
+      <View style={styles.panel}>
+        <PageBody {...bodyProps} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.background },
+  controls: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  actions: {
+    flex: 1,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  // Google's logo sits at the bottom left and must stay visible.
+  mapFooter: {
+    bottom: radius.xl + spacing.md,
+    justifyContent: 'flex-end',
+    alignItems: 'flex-end',
+  },
+  panel: {
+    flex: 1,
+    marginTop: -radius.xl,
+    paddingTop: spacing.lg,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: colors.background,
+  },
+});

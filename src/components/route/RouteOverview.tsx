@@ -1,0 +1,105 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MapPage } from 'components/layout/MapPage';
+import { CurvatureLegend } from 'components/map/CurvatureLegend';
+import {
+  computeCameraBox,
+  createCurvatureLines,
+  createDirectionArrows,
+  createPointMarkers,
+} from 'components/map/mapOverlays';
+import { MapTypeButton } from 'components/map/MapTypeButton';
+import { Metric, MetricRow } from 'components/ui/Metric';
+import type { Coordinate } from 'domain/geometry/coordinate';
+import { countBends } from 'domain/geometry/curvatureRuns';
+import { decodePath } from 'domain/geometry/polyline';
+import type { Route } from 'domain/routes/route';
+import { formatDuration } from 'domain/units/duration';
+import { formatNumber } from 'domain/units/unitFormatter';
+import { useUnitFormatter } from 'hooks/common/useUnitFormatter';
+
+import { RouteNotes } from './RouteNotes';
+
+interface Props {
+  route: Route;
+  /** Above the figures: a title, or the options of a generation. */
+  heading: ReactNode;
+  /** Below the figures: the route's actions. */
+  children: ReactNode;
+  footer: ReactNode;
+  /** Floating buttons beside the map-type switcher. */
+  mapActions?: ReactNode;
+  isBumpLookupPending?: boolean;
+}
+
+const NO_BUMPS: Coordinate[] = [];
+
+/** The layout that Preview, a saved route and a shared route have in common. */
+export function RouteOverview({
+  route,
+  heading,
+  children,
+  footer,
+  mapActions,
+  isBumpLookupPending = false,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatDistance } = useUnitFormatter();
+  const segments = decodePath({
+    polyline: route.polyline,
+    gapIndexes: route.gapIndexes,
+  });
+  const line = segments.flat();
+  const bendCount = segments.reduce(
+    (count, segment) => count + countBends(segment),
+    0,
+  );
+  const ends = {
+    start: line[0],
+    finish: route.finish && line[line.length - 1],
+  };
+
+  return (
+    <MapPage
+      navigationKind='back'
+      mapHeightFraction={0.5}
+      map={{
+        label: t('preview.map'),
+        contentKey: route.id,
+        cameraBox: computeCameraBox(line),
+        lines: createCurvatureLines(segments),
+        markers: [
+          ...createDirectionArrows(segments),
+          ...createPointMarkers({ ...ends, via: route.via }, t),
+        ],
+        bumps: route.bumps ?? NO_BUMPS,
+      }}
+      actions={
+        <>
+          <MapTypeButton />
+          {mapActions}
+        </>
+      }
+      mapFooter={<CurvatureLegend />}
+      footer={footer}
+    >
+      {heading}
+      <MetricRow>
+        <Metric
+          {...formatDistance(route.distanceM)}
+          label={t('preview.distance')}
+        />
+        {route.durationS !== null && (
+          <Metric
+            {...formatDuration(route.durationS)}
+            label={t('preview.driveTime')}
+          />
+        )}
+        <Metric value={formatNumber(bendCount)} label={t('preview.bends')} />
+      </MetricRow>
+      <RouteNotes route={route} isBumpLookupPending={isBumpLookupPending} />
+      {children}
+    </MapPage>
+  );
+}

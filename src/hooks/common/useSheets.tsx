@@ -1,0 +1,44 @@
+import { use } from 'react';
+
+import {
+  ConfirmationSheet,
+  type Confirmation,
+} from 'components/feedback/ConfirmationSheet';
+import { OptionSheet, type OptionList } from 'components/feedback/OptionSheet';
+import {
+  OpenSheetContext,
+  type OpenSheet,
+} from 'components/feedback/SheetHost';
+import {
+  TextEntrySheet,
+  type TextEntry,
+} from 'components/feedback/TextEntrySheet';
+
+export interface Sheets {
+  openSheet: OpenSheet;
+  confirmAction(confirmation: Confirmation): Promise<boolean>;
+  /** Resolves with null when dismissed. */
+  chooseOption<Value extends string | number>(
+    list: OptionList<Value>,
+  ): Promise<Value | null>;
+  /** Resolves with true once `entry.onSubmit` has succeeded. */
+  requestText(entry: TextEntry): Promise<boolean>;
+}
+
+export function useSheets(): Sheets {
+  const openSheet = use(OpenSheetContext);
+  if (!openSheet) throw new Error('useSheets requires a SheetHost ancestor');
+  return {
+    openSheet,
+    confirmAction: (confirmation) =>
+      openSheet<boolean>((close) => (
+        <ConfirmationSheet {...confirmation} onClose={close} />
+      )).then(Boolean),
+    chooseOption: (list) =>
+      openSheet((close) => <OptionSheet {...list} onClose={close} />),
+    requestText: (entry) =>
+      openSheet<boolean>((close) => (
+        <TextEntrySheet {...entry} onClose={close} />
+      )).then(Boolean),
+  };
+}

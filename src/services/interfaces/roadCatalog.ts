@@ -1,0 +1,5 @@
+import type { Road } from 'domain/roads/road';
+
+export interface RoadCatalog {
+  getRoads(): Road[];
+}

@@ -1,0 +1,49 @@
+import {
+  combineSlices,
+  configureStore,
+  type Store,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+
+import type { Services } from 'services/createServices';
+
+import { createPersistenceListener } from './middlewares/createPersistenceListener';
+import { storageApi } from './queries/storageApi';
+import { recordingSlice } from './slices/recordingSlice';
+import { sessionSlice } from './slices/sessionSlice';
+import { settingsSlice } from './slices/settingsSlice';
+import { tierSlice } from './slices/tierSlice';
+
+const reducer = combineSlices(
+  recordingSlice,
+  sessionSlice,
+  settingsSlice,
+  tierSlice,
+  storageApi,
+);
+
+export type RootState = ReturnType<typeof reducer>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+/** @param onWriteError Called when storing a preference fails. */
+export function createStore(
+  services: Services,
+  onWriteError: (error: unknown) => void,
+): AppStore {
+  return configureStore({
+    reducer,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both development checks walk the whole state, tracks included, on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(createPersistenceListener(services, onWriteError))
+        .concat(storageApi.middleware),
+    enhancers: (getDefaultEnhancers) =>
+      getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
+  });
+}

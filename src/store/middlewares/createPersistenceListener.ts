@@ -1,0 +1,33 @@
+import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
+
+import type { Services } from 'services/createServices';
+import type { RootState } from 'store/createStore';
+import { settingsChanged } from 'store/slices/settingsSlice';
+import { entitlementVerified, generationCounted } from 'store/slices/tierSlice';
+
+/** Stores small state after the events that change it. */
+export function createPersistenceListener(
+  { preferences }: Services,
+  onWriteError: (error: unknown) => void,
+): Middleware {
+  const { middleware, startListening } = createListenerMiddleware<RootState>({
+    onError: onWriteError,
+  });
+
+  startListening({
+    actionCreator: settingsChanged,
+    effect: (_action, { getState }) =>
+      preferences.save('settings', getState().settings),
+  });
+  startListening({
+    actionCreator: entitlementVerified,
+    effect: ({ payload }) => preferences.save('entitlement', payload),
+  });
+  startListening({
+    actionCreator: generationCounted,
+    effect: (_action, { getState }) =>
+      preferences.save('usage', getState().tier.usage),
+  });
+
+  return middleware;
+}

@@ -1,0 +1,21 @@
+import {
+  createAsyncThunk,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+
+import type { Services } from 'services/createServices';
+
+import type { RootState } from './createStore';
+
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  Services,
+  UnknownAction
+>;
+
+export const createAppAsyncThunk = createAsyncThunk.withTypes<{
+  state: RootState;
+  extra: Services;
+}>();

@@ -1,0 +1,77 @@
+import { expect, test as base } from '@playwright/test';
+
+const SCREEN_SIZES = [
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+];
+const ANIMATION_MS = 450;
+
+function createAppDriver(page) {
+  const findControl = (name, role = 'button') =>
+    page.getByRole(role, { name, exact: typeof name === 'string' }).last();
+  const findText = (text) =>
+    page.getByText(text).filter({ visible: true }).first();
+
+  return {
+    findControl,
+    findText,
+    press: (name, role) => findControl(name, role).click(),
+    expectText: (text) => expect(findText(text)).toBeVisible(),
+
+    async launch(path = '/') {
+      await page.goto(path, { timeout: 170_000 });
+      await page
+        .getByRole('button', { name: /^(Open menu|Back|Close)$/ })
+        .first()
+        .waitFor();
+    },
+
+    async openMenuEntry(name) {
+      await findControl('Open menu').click();
+      await findControl(name, 'menuitem').click();
+    },
+
+    /** Runs `operation(window.bendwise, argument)` in the page; see dev/browser/testHandle.ts. */
+    async control(operation, argument) {
+      return (await page.evaluateHandle('window.bendwise')).evaluate(
+        operation,
+        argument,
+      );
+    },
+
+    /** Writes screenshots/<name>.<width>.png at both screen sizes. */
+    async capture(name) {
+      for (const size of SCREEN_SIZES) {
+        await page.setViewportSize(size);
+        await page.waitForTimeout(ANIMATION_MS);
+        await page.screenshot({
+          path: `screenshots/${name}.${size.width}.png`,
+        });
+      }
+    },
+  };
+}
+
+/** Provides `app`, launched with empty storage. A console error or warning fails the test. */
+export const test = base.extend({
+  /** Patterns of the messages that a test provokes on purpose. */
+  expectedMessage: [/$^/, { option: true }],
+
+  app: async ({ page, expectedMessage }, runTest) => {
+    const messages = [];
+    page.on('pageerror', (error) => messages.push(error.stack));
+    page.on('console', (message) => {
+      if (['error', 'warning'].includes(message.type()))
+        messages.push(message.text());
+    });
+    // Fast Refresh would reload the app when a file changes during the run.
+    await page.routeWebSocket(/\/(hot|message)/, () => {});
+
+    const app = createAppDriver(page);
+    await app.launch();
+    await runTest(app);
+    expect(
+      messages.filter((message) => !expectedMessage.test(message)),
+    ).toEqual([]);
+  },
+});
