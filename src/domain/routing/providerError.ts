@@ -2,6 +2,7 @@ export type ProviderFailure =
   | 'offline'
   | 'timeout'
   | 'refused'
+  | 'rateLimited'
   | 'invalidResponse'
   | 'noRoadNearPoint'
   | 'noRoute'

@@ -1,0 +1,200 @@
+import FlatQueue from 'flatqueue';
+
+import type { Coordinate } from 'domain/geometry/coordinate';
+import { measureDistanceM } from 'domain/geometry/geodesy';
+import { measureLineLengthM } from 'domain/geometry/line';
+import { joinLegs } from 'domain/routing/joinLegs';
+import { ProviderError } from 'domain/routing/providerError';
+import {
+  MAX_REQUEST_POINTS,
+  type RequestPoint,
+  type RouterRoute,
+} from 'domain/routing/routeRequest';
+import type { Router } from 'services/interfaces/router';
+
+import {
+  createRoadLattice,
+  type FakeRoad,
+  type Junction,
+  type RoadLattice,
+} from './fakeRoadLattice';
+
+const MAX_DISTANCE_M = 2_000_000;
+const SPEED_MS = 15;
+/** Above 1, the search trades the cheapest path for speed on long legs. */
+const HEURISTIC_WEIGHT = 1.15;
+/** A stop nearer than this to a road vertex lies on it; any other gets an access road. */
+const MAX_ON_ROAD_DISTANCE_M = 2;
+
+interface Snap {
+  road: FakeRoad;
+  vertexIndex: number;
+  /** The position of a stop that lies off the road; otherwise empty. */
+  accessLine: Coordinate[];
+}
+
+function snapPoint(lattice: RoadLattice, point: RequestPoint): Snap {
+  const roads = lattice.listRoadsNear(point);
+  const lngScale = Math.cos((point.lat * Math.PI) / 180);
+  let nearest = { road: roads[0], vertexIndex: 0, squaredDegrees: Infinity };
+  for (const road of roads) {
+    lattice.getLine(road).forEach(({ lat, lng }, vertexIndex) => {
+      const squaredDegrees =
+        (lat - point.lat) ** 2 + ((lng - point.lng) * lngScale) ** 2;
+      if (squaredDegrees < nearest.squaredDegrees) {
+        nearest = { road, vertexIndex, squaredDegrees };
+      }
+    });
+  }
+  const { road, vertexIndex } = nearest;
+  const offsetM = measureDistanceM(point, lattice.getLine(road)[vertexIndex]);
+  const needsAccess =
+    ['stop', 'viewpoint'].includes(point.role) &&
+    offsetM > MAX_ON_ROAD_DISTANCE_M;
+  return { road, vertexIndex, accessLine: needsAccess ? [point] : [] };
+}
+
+/** The vertices of `line` from one index to another, both included, in either direction. */
+function sliceBetween(
+  line: Coordinate[],
+  fromIndex: number,
+  toIndex: number,
+): Coordinate[] {
+  return fromIndex <= toIndex
+    ? line.slice(fromIndex, toIndex + 1)
+    : line.slice(toIndex, fromIndex + 1).reverse();
+}
+
+/** A* over the junctions. `windingBias` below 0 prefers winding roads. */
+function findLeg(
+  lattice: RoadLattice,
+  origin: Snap,
+  destination: Snap,
+  windingBias: number,
+): Coordinate[] {
+  const sliceToJunction = (
+    { road, vertexIndex }: Snap,
+    junction: Junction,
+  ): Coordinate[] => {
+    const line = lattice.getLine(road);
+    const junctionIndex = junction === road.from ? 0 : line.length - 1;
+    return sliceBetween(line, vertexIndex, junctionIndex);
+  };
+  const destinationLine = lattice.getLine(destination.road);
+  if (origin.road === destination.road) {
+    return sliceBetween(
+      destinationLine,
+      origin.vertexIndex,
+      destination.vertexIndex,
+    );
+  }
+
+  type Label = {
+    junction: Junction;
+    costM: number;
+    previous?: Label;
+    road?: FakeRoad;
+  };
+  const goal = destinationLine[destination.vertexIndex];
+  const queue = new FlatQueue<Label>();
+  const enqueueLabel = (label: Label): void =>
+    queue.push(
+      label,
+      label.costM + HEURISTIC_WEIGHT * measureDistanceM(label.junction, goal),
+    );
+  for (const junction of [origin.road.from, origin.road.to]) {
+    const costM = measureLineLengthM(sliceToJunction(origin, junction));
+    enqueueLabel({ junction, costM });
+  }
+
+  const settled = new Set<Junction>();
+  let label = queue.pop()!;
+  while (
+    ![destination.road.from, destination.road.to].includes(label.junction)
+  ) {
+    if (!settled.has(label.junction)) {
+      settled.add(label.junction);
+      for (const road of lattice.listRoads(label.junction)) {
+        const roadCostM =
+          measureDistanceM(road.from, road.to) *
+          (1 + windingBias * road.winding);
+        enqueueLabel({
+          junction: road.from === label.junction ? road.to : road.from,
+          costM: label.costM + roadCostM,
+          previous: label,
+          road,
+        });
+      }
+    }
+    label = queue.pop()!;
+  }
+
+  const reversedParts = [
+    sliceToJunction(destination, label.junction).reverse(),
+  ];
+  for (; label.road && label.previous; label = label.previous) {
+    const line = lattice.getLine(label.road);
+    reversedParts.push(
+      label.road.to === label.junction ? line : line.toReversed(),
+    );
+  }
+  reversedParts.push(sliceToJunction(origin, label.junction));
+  return reversedParts.reverse().flat();
+}
+
+function buildRoute(
+  lattice: RoadLattice,
+  snaps: Snap[],
+  windingBias: number,
+): RouterRoute {
+  const legs = snaps
+    .slice(1)
+    .map((destination, index) => [
+      ...snaps[index].accessLine,
+      ...findLeg(lattice, snaps[index], destination, windingBias),
+      ...destination.accessLine,
+    ]);
+  const distanceM = Math.round(measureLineLengthM(legs.flat()));
+  return {
+    ...joinLegs(legs),
+    distanceM,
+    durationS: Math.round(distanceM / SPEED_MS),
+  };
+}
+
+/**
+ * Routes over an invented road network. Like a real router it snaps points to roads, doubles back
+ * from a waypoint when that is shortest, and returns alternatives only for two points.
+ */
+export function createFakeRouter(): Router {
+  const lattice = createRoadLattice();
+  return {
+    async route(points, { alternatives, twist }) {
+      if (points.length > MAX_REQUEST_POINTS) {
+        throw new ProviderError(
+          'refused',
+          `${points.length} points exceed the limit of ${MAX_REQUEST_POINTS}`,
+        );
+      }
+      if (measureLineLengthM(points) > MAX_DISTANCE_M) {
+        throw new ProviderError(
+          'tooLong',
+          `The points span more than ${MAX_DISTANCE_M} m`,
+        );
+      }
+      const snaps = points.map((point) => snapPoint(lattice, point));
+      const windingBias = 0.8 - 0.2 * twist;
+      const biases =
+        alternatives && points.length === 2
+          ? [windingBias, -0.8, 3]
+          : [windingBias];
+      return biases
+        .map((bias) => buildRoute(lattice, snaps, bias))
+        .filter(
+          (route, index, routes) =>
+            routes.findIndex(({ polyline }) => polyline === route.polyline) ===
+            index,
+        );
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import type { Itinerary } from './itinerary';
+import type { Random } from './random';
+import type { RoutePlan, Viewpoint } from './routePlan';
+import type { SearchSession } from './searchSession';
+
+/** What the steps of one generation share. */
+export interface SearchContext {
+  plan: RoutePlan;
+  targetM: number;
+  itinerary: Itinerary;
+  /** The viewpoints within reach; empty unless the plan is scenic. */
+  viewpoints: Viewpoint[];
+  session: SearchSession;
+  random: Random;
+}

@@ -1,0 +1,182 @@
+import type { Random } from './random';
+import type { Arc, GraphNode, Walk } from './roadGraph';
+
+const MAX_BRANCH_ARC_COUNT = 40;
+/** The chance that a branch that meets the leg crosses it and goes on. */
+const CROSSING_PROBABILITY = 0.25;
+
+function pickRandom<Item>(items: readonly Item[], random: Random): Item {
+  return items[Math.floor(random() * items.length)];
+}
+
+function reverseArcs(arcs: readonly Arc[]): Arc[] {
+  return arcs.map(({ opposite }) => opposite).reverse();
+}
+
+/** Cancels each arc that its opposite follows, except at a viewpoint. */
+export function cancelBacktracks(arcs: readonly Arc[]): Arc[] {
+  const kept: Arc[] = [];
+  for (const arc of arcs) {
+    if (kept[kept.length - 1] === arc.opposite && !arc.from.isViewpoint)
+      kept.pop();
+    else kept.push(arc);
+  }
+  return kept;
+}
+
+/** A random arc out of `node` other than the two given, if there is one. */
+function pickArc(
+  { outgoingArcs }: GraphNode,
+  excluded: Arc | undefined,
+  alsoExcluded: Arc | undefined,
+  random: Random,
+): Arc | undefined {
+  return pickRandom(
+    outgoingArcs.filter((arc) => arc !== excluded && arc !== alsoExcluded),
+    random,
+  );
+}
+
+/** Where each leg of a walk passes each node. Position `n` of a leg is the node before its arc `n`. */
+interface IndexedLeg {
+  arcs: Arc[];
+  nodes: GraphNode[];
+  positionsByNode: Map<GraphNode, number[]>;
+}
+
+function indexLeg(arcs: Arc[], start: GraphNode): IndexedLeg {
+  const nodes = [start, ...arcs.map(({ to }) => to)];
+  const positionsByNode = new Map<GraphNode, number[]>();
+  nodes.forEach((node, position) => {
+    const positions = positionsByNode.get(node);
+    if (positions) positions.push(position);
+    else positionsByNode.set(node, [position]);
+  });
+  return { arcs, nodes, positionsByNode };
+}
+
+/** Puts `branch`, which leads from one position of the leg to another, in place of the arcs between them. */
+function replaceBetween(
+  arcs: readonly Arc[],
+  fromPosition: number,
+  toPosition: number,
+  branch: readonly Arc[],
+): Arc[] {
+  return fromPosition <= toPosition
+    ? arcs.slice(0, fromPosition).concat(branch, arcs.slice(toPosition))
+    : arcs
+        .slice(0, toPosition)
+        .concat(reverseArcs(branch), arcs.slice(fromPosition));
+}
+
+/**
+ * Leaves the leg at `position` and follows random roads. A branch that rejoins the leg replaces the
+ * part between; one that meets itself or a dead end returns the way it came.
+ */
+function growBranch(
+  { arcs, nodes, positionsByNode }: IndexedLeg,
+  position: number,
+  random: Random,
+): Arc[] | null {
+  const branch: Arc[] = [];
+  const branchNodes: GraphNode[] = [];
+  let arc = pickArc(
+    nodes[position],
+    arcs[position],
+    arcs[position - 1]?.opposite,
+    random,
+  );
+  if (!arc) return null;
+
+  while (arc && branch.length < MAX_BRANCH_ARC_COUNT) {
+    branch.push(arc);
+    const rejoinPositions = positionsByNode.get(arc.to);
+    if (rejoinPositions && random() >= CROSSING_PROBABILITY) {
+      return replaceBetween(
+        arcs,
+        position,
+        pickRandom(rejoinPositions, random),
+        branch,
+      );
+    }
+    const stemLength = branchNodes.indexOf(arc.to) + 1;
+    if (stemLength > 0) {
+      return replaceBetween(
+        arcs,
+        position,
+        position,
+        branch.concat(reverseArcs(branch.slice(0, stemLength))),
+      );
+    }
+    branchNodes.push(arc.to);
+    arc = pickArc(arc.to, arc.opposite, undefined, random);
+  }
+  return replaceBetween(
+    arcs,
+    position,
+    position,
+    branch.concat(reverseArcs(branch)),
+  );
+}
+
+/** Removes or reverses a closed part of the leg that starts or ends at `position`. */
+function editClosedPart(
+  { arcs, nodes, positionsByNode }: IndexedLeg,
+  position: number,
+  random: Random,
+): Arc[] | null {
+  const otherPosition = pickRandom(
+    positionsByNode.get(nodes[position])!,
+    random,
+  );
+  if (otherPosition === position) return null;
+  const [from, to] =
+    position < otherPosition
+      ? [position, otherPosition]
+      : [otherPosition, position];
+  return replaceBetween(
+    arcs,
+    from,
+    to,
+    random() < 0.3 ? reverseArcs(arcs.slice(from, to)) : [],
+  );
+}
+
+/**
+ * Returns a function that proposes a random edit of `walk`, or null where it finds none.
+ * An edit stays inside one leg, so every stop is still visited in order.
+ */
+export function createEditProposer(
+  walk: Walk,
+  random: Random,
+): () => Walk | null {
+  let legStart = walk.start;
+  const legs = walk.legs.map((arcs) => {
+    const leg = indexLeg(arcs, legStart);
+    legStart = leg.nodes[arcs.length];
+    return leg;
+  });
+  const positionCount = legs.reduce(
+    (count, { nodes }) => count + nodes.length,
+    0,
+  );
+
+  return () => {
+    let position = Math.floor(random() * positionCount);
+    let legIndex = 0;
+    while (position >= legs[legIndex].nodes.length)
+      position -= legs[legIndex++].nodes.length;
+    const leg = legs[legIndex];
+    const arcs =
+      (random() < 0.5 && editClosedPart(leg, position, random)) ||
+      growBranch(leg, position, random);
+    return (
+      arcs && {
+        start: walk.start,
+        legs: walk.legs.map((other, index) =>
+          index === legIndex ? arcs : other,
+        ),
+      }
+    );
+  };
+}

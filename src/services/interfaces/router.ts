@@ -1,0 +1,5 @@
+import type { RequestRoutes } from 'domain/routing/routeRequest';
+
+export interface Router {
+  route: RequestRoutes;
+}
