@@ -15,6 +15,9 @@ const MAX_QUOTED_VALUE_LENGTH = 24;
 const TOLERATED_ERROR_PATTERN =
   /undefined entity|character entity|disallowed character\.|malformed comment|in char data/;
 
+/** Fatal outside the root too: a mismatched end tag that has closed the root, and HTML's `<!doctype`. */
+const FATAL_ERROR_PATTERN = /unexpected close tag|incorrect syntax/;
+
 export interface GpxParser {
   write(chunk: string): void;
   finish(): GpxDocument;
@@ -25,7 +28,8 @@ export interface GpxParser {
  * declarations, and it never expands an entity that a DTD defines. Both methods throw GpxError.
  */
 export function createGpxParser(): GpxParser {
-  const tokenizer = new SaxesParser();
+  // Fragment mode accepts concatenated documents.
+  const tokenizer = new SaxesParser({ fragment: true, xmlns: false });
   const gpx: GpxDocument = {
     name: null,
     tracks: [],
@@ -132,10 +136,9 @@ export function createGpxParser(): GpxParser {
 
   function handleError(error: Error): void {
     // Outside the root are misplaced declarations and the remains of an overwritten file.
-    // The tokenizer reports a mismatched end tag after it has closed the element, even the root.
     const isTolerated = isInsideRoot()
       ? TOLERATED_ERROR_PATTERN.test(error.message)
-      : !error.message.includes('unexpected close tag');
+      : !FATAL_ERROR_PATTERN.test(error.message);
     if (isTolerated && ++errorCount <= MAX_TOLERATED_ERROR_COUNT) return;
     throw new GpxError(hasRoot ? 'malformed' : 'notGpx', {
       cause: error,

@@ -1,12 +1,13 @@
 import { measureSegmentsLengthM } from 'domain/geometry/line';
 
+import { dropShortSegments } from './dropShortSegments';
 import type { GpxDocument, GpxEntry, GpxPath } from './gpxDocument';
 import { GpxError } from './gpxError';
 import { mergeDuplicateRides } from './mergeDuplicateRides';
 
 function measurePaths(paths: readonly GpxPath[]): GpxEntry[] {
   return paths
-    .filter(({ segments }) => segments.some((segment) => segment.length > 1))
+    .filter(({ segments }) => dropShortSegments(segments).length > 0)
     .map(({ name, segments }) => ({
       name,
       segments,

@@ -4,8 +4,8 @@ import { createLineIndex, type LineIndex } from 'domain/geometry/lineIndex';
 
 import type { GpxEntry } from './gpxDocument';
 
-/** A planner's sparse via points lie where the user tapped, so tolerance grows with their spacing. */
-const TOLERANCE_PER_EDGE_LENGTH = 0.1;
+/** Sparse points lie off the road or cut its corners, so the tolerance grows with their spacing. */
+const TOLERANCE_PER_EDGE_LENGTH = 0.25;
 const MIN_TOLERANCE_M = 100;
 const MAX_TOLERANCE_M = 1000;
 const MAX_SAMPLE_COUNT = 200;
@@ -18,19 +18,23 @@ interface RouteOutline {
   toleranceM: number;
 }
 
+function computeToleranceM({ distanceM, pointCount }: GpxEntry): number {
+  const meanEdgeM = distanceM / (pointCount - 1);
+  return Math.min(
+    MAX_TOLERANCE_M,
+    Math.max(MIN_TOLERANCE_M, meanEdgeM * TOLERANCE_PER_EDGE_LENGTH),
+  );
+}
+
 function createOutline(route: GpxEntry): RouteOutline {
   const line = route.segments.flat();
   const stride = Math.ceil(line.length / MAX_SAMPLE_COUNT);
-  const meanEdgeM = route.distanceM / (line.length - 1);
   return {
     name: route.name,
     start: line[0],
     end: line[line.length - 1],
     samples: line.filter((_point, index) => index % stride === 0),
-    toleranceM: Math.min(
-      MAX_TOLERANCE_M,
-      Math.max(MIN_TOLERANCE_M, meanEdgeM * TOLERANCE_PER_EDGE_LENGTH),
-    ),
+    toleranceM: computeToleranceM(route),
   };
 }
 
@@ -39,11 +43,14 @@ function createRideMatcher(track: GpxEntry): (route: RouteOutline) => boolean {
   // Any segment may hold an end, because OsmAnd writes one route for each segment.
   const starts = track.segments.map((segment) => segment[0]);
   const ends = track.segments.map((segment) => segment[segment.length - 1]);
+  const trackToleranceM = computeToleranceM(track);
   let lineIndex: LineIndex | undefined;
 
   return ({ name, start, end, samples, toleranceM }) => {
     const hasSameName = name !== null && name === track.name;
-    const radiusM = hasSameName ? MAX_TOLERANCE_M : toleranceM;
+    const radiusM = hasSameName
+      ? MAX_TOLERANCE_M
+      : Math.max(toleranceM, trackToleranceM);
     const isNearAny = (position: Coordinate, others: Coordinate[]): boolean =>
       others.some((other) => measureDistanceM(position, other) <= radiusM);
     if (!isNearAny(start, starts) || !isNearAny(end, ends)) return false;

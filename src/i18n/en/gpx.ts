@@ -1,4 +1,43 @@
 export const gpx = {
+  importTitle: 'Import GPX',
+  reading: 'Reading the file…',
+  percentRead: '{{percent}}%',
+  keptWhileLocked: 'Your file will open here as soon as you have Pro.',
+  chooseAnother: 'Choose another file',
+  pickFailed:
+    'That file could not be fetched. Download it to your phone, then try again.',
+  defaultName: 'Imported route',
+  numberedName: '{{name}} {{number}}',
+  fromFile: 'From a GPX file',
+  gapCount_one: '{{count}} gap',
+  gapCount_other: '{{count}} gaps',
+  gapsTitle_one: 'This route has a gap',
+  gapsTitle_other: 'This route has {{count}} gaps',
+  gapsMessage: 'The line stops and starts again. Gaps add no distance.',
+  saveToLibrary: 'Save to Library',
+  routeCount: '{{count}} routes found',
+  selectedCount: '{{count}} selected',
+  selectAll: 'Select all',
+  selectNone: 'Select none',
+  saveRoutes_zero: 'Choose routes to save',
+  saveRoutes_one: 'Save {{count}} route',
+  saveRoutes_other: 'Save {{count}} routes',
+  routesSaved_one: 'Saved to your Library',
+  routesSaved_other: '{{count}} routes saved to your Library',
+  saveFailed:
+    'Saved {{savedCount}} of {{selectedCount}}. Check that your phone has free space, then save again.',
+  export: {
+    title: 'Export GPX',
+    route: 'As a route',
+    routeDetail:
+      'For turn-by-turn directions. Your navigator may recalculate it.',
+    track: 'As a track',
+    trackDetail:
+      'The exact line, for devices that would recalculate it or that limit route points.',
+    noLine: 'There is no line to export.',
+    failed:
+      'The GPX file could not be made. Check that your phone has free space.',
+  },
   errors: {
     unreadable: {
       title: 'This file could not be opened',

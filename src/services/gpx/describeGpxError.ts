@@ -4,11 +4,14 @@ import type { GpxError } from 'domain/gpx/gpxError';
 
 /** The user's message for a failed import: the cause, then the next step. */
 export function describeGpxError(
-  { failure, values }: GpxError,
+  { failure, values, message }: GpxError,
   t: TFunction,
 ): { title: string; message: string } {
   return {
     title: t(`gpx.errors.${failure}.title`),
-    message: t(`gpx.errors.${failure}.message`, { replace: values }),
+    message: t(`gpx.errors.${failure}.message`, {
+      ...values,
+      defaultValue: message,
+    }),
   };
 }
