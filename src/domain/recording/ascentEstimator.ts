@@ -17,6 +17,8 @@ interface AltitudeLevel {
   smoothedM: number;
   /** Ascent is measured from here; it moves with every change above MIN_ASCENT_STEP_M. */
   referenceM: number;
+  /** The change of `smoothedM` since the position last changed. */
+  parkedChangeM: number;
 }
 
 export interface AscentEstimator {
@@ -41,18 +43,31 @@ function moveReference(level: AltitudeLevel, altitudeM: number): number {
   return Math.max(0, changeM);
 }
 
-/** Updates `estimator` with the next sample of a segment. A parked vehicle does not climb. */
+/** The change during a stop is drift, except for what a crawl of `edgeM` can have climbed. */
+function discardParkedDrift(level: AltitudeLevel, edgeM: number): void {
+  const driftM = Math.abs(level.parkedChangeM) - MAX_GRADE * edgeM;
+  if (driftM > 0) level.referenceM += Math.sign(level.parkedChangeM) * driftM;
+  level.parkedChangeM = 0;
+}
+
+/** Updates `estimator` with the next sample of a segment, `edgeM` from the previous one. */
 export function estimateAscent(
   estimator: AscentEstimator,
   sample: Sample,
-  hasMoved: boolean,
+  edgeM: number,
 ): AscentEstimate {
   const { altM } = sample;
   const { level } = estimator;
   if (altM === null) return { altM, addedAscentM: 0 };
 
   if (!level || estimator.rejectedCount >= MAX_REJECTED_COUNT) {
-    estimator.level = { sample, altM, smoothedM: altM, referenceM: altM };
+    estimator.level = {
+      sample,
+      altM,
+      smoothedM: altM,
+      referenceM: altM,
+      parkedChangeM: 0,
+    };
     estimator.rejectedCount = 0;
     return { altM, addedAscentM: 0 };
   }
@@ -69,19 +84,22 @@ export function estimateAscent(
     Math.exp(
       -measureIntervalS(level.sample, sample) / SMOOTHING_TIME_CONSTANT_S,
     );
-  level.smoothedM += (altM - level.smoothedM) * weight;
+  const changeM = (altM - level.smoothedM) * weight;
+  level.smoothedM += changeM;
   level.sample = sample;
   level.altM = altM;
   estimator.rejectedCount = 0;
-  return {
-    altM,
-    addedAscentM: hasMoved ? moveReference(level, level.smoothedM) : 0,
-  };
+  if (edgeM === 0) {
+    level.parkedChangeM += changeM;
+    return { altM, addedAscentM: 0 };
+  }
+  discardParkedDrift(level, edgeM);
+  return { altM, addedAscentM: moveReference(level, level.smoothedM) };
 }
 
 /** The ascent that smoothing still owes when a segment ends during a climb. */
 export function flushAscentEstimator({ level }: AscentEstimator): number {
-  return level && level.smoothedM >= level.referenceM
+  return level?.parkedChangeM === 0 && level.smoothedM >= level.referenceM
     ? moveReference(level, level.altM)
     : 0;
 }

@@ -1,7 +1,6 @@
 import { measureDistanceM } from 'domain/geometry/geodesy';
 
 import {
-  deriveSpeedMs,
   measureDisplacement,
   measureIntervalS,
   type Sample,
@@ -9,7 +8,7 @@ import {
 } from './locationFix';
 
 /** 360 km/h. */
-const MAX_SPEED_MS = 100;
+export const MAX_SPEED_MS = 100;
 /** About 1 g, in any direction. */
 const MAX_ACCELERATION_MS2 = 10;
 /** A prediction combines the errors of three positions. */
@@ -50,6 +49,10 @@ function measureVelocity(from: Sample, to: Sample): Vector {
   return { east: east / intervalS, north: north / intervalS };
 }
 
+function isDrivingVelocity({ east, north }: Vector): boolean {
+  return Math.hypot(east, north) >= MIN_DRIVING_SPEED_MS;
+}
+
 function measurePredictionErrorM(
   from: Sample,
   velocity: Vector | null,
@@ -80,34 +83,38 @@ function isPlausible(
 
 function acceptSample(filter: JumpFilter, sample: Sample): ReleasedSample {
   const velocity = filter.previous && measureVelocity(filter.previous, sample);
-  if (
-    velocity &&
-    Math.hypot(velocity.east, velocity.north) >= MIN_DRIVING_SPEED_MS
-  ) {
-    filter.lastProgressMs = sample.t;
-  }
+  if (velocity && isDrivingVelocity(velocity)) filter.lastProgressMs = sample.t;
   filter.velocity = velocity;
   filter.previous = sample;
   filter.held = [];
   return { sample, isConnected: true };
 }
 
-/** True when a lagging receiver caught up with a moving vehicle, so that the jump was driven. */
-function isCatchUp({ previous, lastProgressMs, held }: JumpFilter): boolean {
-  if (!previous || lastProgressMs === null) return false;
-  const lagS = (held[0].t - lastProgressMs) / 1000;
+/** Whether the vehicle drove from the previous sample to the first held one. */
+function isJumpDriven({ previous, lastProgressMs, held }: JumpFilter): boolean {
+  if (!previous) return false;
+  const [first] = held;
+  const heldVelocity = measureVelocity(first, held[held.length - 1]);
+  // The prediction was at fault and not the position.
+  if (isPlausible(previous, heldVelocity, first)) return true;
+  // A lagging receiver catches up with a vehicle that was moving and still is.
   return (
-    deriveSpeedMs(held[0], held[held.length - 1]) >= MIN_DRIVING_SPEED_MS &&
-    measureDistanceM(previous, held[0]) <=
-      MAX_CATCH_UP_M + MAX_CATCH_UP_SPEED_MS * lagS
+    lastProgressMs !== null &&
+    isDrivingVelocity(heldVelocity) &&
+    measureDistanceM(previous, first) <=
+      MAX_CATCH_UP_M +
+        (MAX_CATCH_UP_SPEED_MS * (first.t - lastProgressMs)) / 1000
   );
 }
 
 /** Continues from the first held sample, and filters the others again from there. */
 function confirmJump(filter: JumpFilter): ReleasedSample[] {
   const [sample, ...laterSamples] = filter.held;
-  const isConnected = isCatchUp(filter);
-  Object.assign(filter, createJumpFilter(), { previous: sample });
+  const isConnected = isJumpDriven(filter);
+  filter.previous = sample;
+  filter.velocity = null;
+  filter.held = [];
+  if (!isConnected) filter.lastProgressMs = null;
   return [
     { sample, isConnected },
     ...laterSamples.flatMap((later) => filterJump(filter, later)),
@@ -135,10 +142,10 @@ export function filterJump(
     return [acceptSample(filter, lastHeld), acceptSample(filter, sample)];
   }
 
-  // The plausible area grows with time, so a sample that continues the held ones stays with them.
+  // The plausible area grows with time, so a sample that fits the held ones far better stays with them.
   const continuesHeld =
     lastHeld !== undefined &&
-    measurePredictionErrorM(lastHeld, velocity, sample) <
+    2 * measurePredictionErrorM(lastHeld, velocity, sample) <
       measurePredictionErrorM(previous, velocity, sample);
   if (!continuesHeld && isPlausible(previous, velocity, sample)) {
     return [acceptSample(filter, sample)];

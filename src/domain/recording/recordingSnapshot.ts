@@ -93,3 +93,15 @@ export function getSignalState(
     ? 'good'
     : 'searching';
 }
+
+/** `interrupted` means that an earlier process left the drive recording, and no fix has arrived since. */
+export type RecordingPhase = 'recording' | 'paused' | 'interrupted';
+
+export function getRecordingPhase({
+  state,
+  recordedTime,
+}: RecordingSnapshot): RecordingPhase {
+  return state === 'recording' && recordedTime.runningSinceMs === null
+    ? 'interrupted'
+    : state;
+}

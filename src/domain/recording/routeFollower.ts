@@ -79,7 +79,7 @@ export function createRouteFollower(route: Route): RouteFollower {
       // Near a loop's start, reaching the last stretch first is the way in and not an arrival.
       const isFinalApproach =
         route.finish === null && alongM - coveredM > lengthM * 0.9;
-      if (isFinalApproach || status === 'arrived') return;
+      if (isFinalApproach) return;
       coveredM = alongM;
       lastMatch = position;
       status = lengthM - coveredM <= ARRIVAL_DISTANCE_M ? 'arrived' : 'onRoute';

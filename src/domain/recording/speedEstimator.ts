@@ -1,3 +1,4 @@
+import { MAX_SPEED_MS } from './jumpFilter';
 import { deriveSpeedMs, measureIntervalS, type Sample } from './locationFix';
 
 const WINDOW_S = 5;
@@ -61,35 +62,46 @@ function estimateFromWindow(
   return { speedMs, confirmedSpeedMs };
 }
 
+function restartWindow(
+  estimator: SpeedEstimator,
+  sample: Sample,
+  speedMs: number,
+): SpeedEstimate {
+  estimator.samples = [sample];
+  estimator.edgeSpeedsMs = [];
+  estimator.previousSpeedMs = speedMs;
+  return { speedMs, confirmedSpeedMs: 0 };
+}
+
 /** Updates `estimator` with the next sample of a segment. */
 export function estimateSpeed(
   estimator: SpeedEstimator,
   sample: Sample,
   isMoving: boolean,
 ): SpeedEstimate {
-  const previous = estimator.samples.at(-1);
-  const intervalS = previous ? measureIntervalS(previous, sample) : Infinity;
-  let estimate: SpeedEstimate;
+  const { samples, edgeSpeedsMs } = estimator;
+  const previous = samples.at(-1);
+  if (!previous || !isMoving) return restartWindow(estimator, sample, 0);
 
-  if (!previous || !isMoving || intervalS > MAX_EDGE_S) {
-    const speedMs = previous && isMoving ? deriveSpeedMs(previous, sample) : 0;
-    estimate = { speedMs, confirmedSpeedMs: 0 };
-    estimator.samples = [sample];
-    estimator.edgeSpeedsMs = [];
-  } else {
-    const { samples, edgeSpeedsMs } = estimator;
-    samples.push(sample);
-    edgeSpeedsMs.push(deriveSpeedMs(previous, sample));
-    while (
-      edgeSpeedsMs.length > MIN_WINDOW_EDGE_COUNT &&
-      Math.round(measureIntervalS(samples[1], sample)) >= WINDOW_S
-    ) {
-      samples.shift();
-      edgeSpeedsMs.shift();
-    }
-    estimate = estimateFromWindow(estimator, sample, intervalS);
+  const intervalS = measureIntervalS(previous, sample);
+  const edgeSpeedMs = deriveSpeedMs(previous, sample);
+  if (edgeSpeedMs > MAX_SPEED_MS) {
+    return restartWindow(estimator, sample, estimator.previousSpeedMs);
+  }
+  if (intervalS > MAX_EDGE_S) {
+    return restartWindow(estimator, sample, edgeSpeedMs);
   }
 
+  samples.push(sample);
+  edgeSpeedsMs.push(edgeSpeedMs);
+  while (
+    edgeSpeedsMs.length > MIN_WINDOW_EDGE_COUNT &&
+    Math.round(measureIntervalS(samples[1], sample)) >= WINDOW_S
+  ) {
+    samples.shift();
+    edgeSpeedsMs.shift();
+  }
+  const estimate = estimateFromWindow(estimator, sample, intervalS);
   estimator.previousSpeedMs = estimate.speedMs;
   return estimate;
 }

@@ -45,7 +45,6 @@ interface SegmentState {
   speedEstimator: SpeedEstimator;
   ascentEstimator: AscentEstimator;
   lastPoint: TrackPoint | null;
-  hasJustMoved: boolean;
 }
 
 /**
@@ -73,7 +72,6 @@ function createSegmentState(index: number): SegmentState {
     speedEstimator: createSpeedEstimator(),
     ascentEstimator: createAscentEstimator(),
     lastPoint: null,
-    hasJustMoved: false,
   };
 }
 
@@ -94,7 +92,7 @@ function addPoint(
   const { lastPoint } = segment;
   const edgeM = lastPoint ? measureDistanceM(lastPoint, sample) : 0;
   const speed = estimateSpeed(segment.speedEstimator, sample, isMoving);
-  const ascent = estimateAscent(segment.ascentEstimator, sample, edgeM > 0);
+  const ascent = estimateAscent(segment.ascentEstimator, sample, edgeM);
 
   totals.distanceM += edgeM;
   totals.ascentM += ascent.addedAscentM;
@@ -103,7 +101,6 @@ function addPoint(
     totals.movingS += measureIntervalS(lastPoint, sample);
   }
 
-  segment.hasJustMoved = edgeM > 0;
   segment.lastPoint = {
     t: sample.t,
     segmentIndex: segment.index,
@@ -122,9 +119,7 @@ function closeSegment(builder: TrackBuilder): TrackPoint[] {
   const points = flushStopFilter(segment.stopFilter).map((classified) =>
     addPoint(builder, classified),
   );
-  if (segment.hasJustMoved) {
-    totals.ascentM += flushAscentEstimator(segment.ascentEstimator);
-  }
+  totals.ascentM += flushAscentEstimator(segment.ascentEstimator);
   builder.segment = createSegmentState(segment.index + 1);
   return points;
 }

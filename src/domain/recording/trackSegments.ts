@@ -1,9 +1,4 @@
-import { encodePath, type EncodedPath } from 'domain/geometry/polyline';
-import { simplifySegments } from 'domain/geometry/simplify';
-
 import type { TrackPoint } from './drive';
-
-const THUMBNAIL_VERTEX_COUNT = 80;
 
 /** @param points In time order. */
 export function splitIntoSegments(
@@ -17,10 +12,4 @@ export function splitIntoSegments(
     segments[segments.length - 1].push(point);
   });
   return segments;
-}
-
-export function createThumbnail(points: readonly TrackPoint[]): EncodedPath {
-  return encodePath(
-    simplifySegments(splitIntoSegments(points), THUMBNAIL_VERTEX_COUNT),
-  );
 }

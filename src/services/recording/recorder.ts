@@ -177,6 +177,7 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
       plannedRoute: await repository.findPlannedRoute(drive.id),
       isRecovered: current.isRecovered(),
     });
+    if (isWriteFailing) emit({ type: 'writeStatusChanged', isFailing: true });
   }
 
   return {
@@ -202,9 +203,9 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
       }),
 
     start: (plannedRoute) =>
-      runCommand(async (current) => {
-        if (!current) await startSession(plannedRoute);
-      }),
+      runCommand((current) =>
+        current ? reportSession(current) : startSession(plannedRoute),
+      ),
 
     pause: () =>
       runCommand(async (current) => {

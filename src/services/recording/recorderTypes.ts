@@ -41,7 +41,7 @@ export interface Recorder {
   subscribe(listener: (event: RecorderEvent) => void): () => void;
   /** Reports the stored drive, or an unacknowledged limit stop, to the listeners. */
   restore(): Promise<void>;
-  /** Does nothing while a drive is in progress. */
+  /** While a drive is in progress, only reports that drive. */
   start(plannedRoute: Route | null): Promise<void>;
   pause(): Promise<void>;
   /** Continues a paused or recovered drive. */

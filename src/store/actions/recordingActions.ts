@@ -5,11 +5,13 @@ import {
   type RouteFollower,
   type RouteProgress,
 } from 'domain/recording/routeFollower';
+import type { Route } from 'domain/routes/route';
 import { storageApi } from 'store/queries/storageApi';
 import {
   driveClosed,
   driveOpened,
   driveUpdated,
+  permissionsChecked,
   writeStatusChanged,
 } from 'store/slices/recordingSlice';
 import type { AppThunk } from 'store/thunk';
@@ -63,5 +65,51 @@ export function connectRecorder(): AppThunk<() => void> {
           break;
       }
     });
+  };
+}
+
+export function checkPermissions(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { location }) => {
+    const [access, background] = await Promise.all([
+      location.getAccess(),
+      location.getBackgroundPermission(),
+    ]);
+    dispatch(permissionsChecked({ access, background }));
+  };
+}
+
+/** The system shows its dialog once at most; after that only its settings can grant the permission. */
+export function requestBackgroundPermission(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { location, links }) => {
+    if (getState().recording.permissions.background === 'denied') {
+      return links.openSystemSettings();
+    }
+    const background = await location.requestBackgroundPermission();
+    dispatch(permissionsChecked({ background }));
+  };
+}
+
+/** Resolves with false when location is unavailable; the store then holds the reason. */
+function requestAccess(): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { location }) => {
+    const access = await location.requestAccess();
+    dispatch(permissionsChecked({ access }));
+    return access === 'granted';
+  };
+}
+
+export function startDrive(route: Route | null): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { recorder, recordingDisplay }) => {
+    if (!(await dispatch(requestAccess()))) return;
+    await recordingDisplay.requestPermission().catch((error: unknown) => {
+      console.warn('Requesting the notification permission failed', error);
+    });
+    await recorder.start(route);
+  };
+}
+
+export function resumeDrive(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { recorder }) => {
+    if (await dispatch(requestAccess())) await recorder.resume();
   };
 }

@@ -4,6 +4,10 @@ import { EMPTY_LIVE_TRACK, type LiveTrack } from 'domain/recording/liveTrack';
 import type { RecordingSnapshot } from 'domain/recording/recordingSnapshot';
 import type { RouteProgress } from 'domain/recording/routeFollower';
 import type { Route } from 'domain/routes/route';
+import type {
+  LocationAccess,
+  PermissionStatus,
+} from 'services/interfaces/locationProvider';
 import { dataErased } from 'store/events';
 
 interface LiveDrive {
@@ -13,16 +17,23 @@ interface LiveDrive {
   routeProgress: RouteProgress | null;
 }
 
-interface RecordingState extends LiveDrive {
+interface LocationPermissions {
+  access: LocationAccess;
+  background: PermissionStatus;
+}
+
+export interface RecordingState extends LiveDrive {
+  permissions: LocationPermissions;
   /** The route being followed or, before the start, the one chosen. */
   plannedRoute: Route | null;
-  /** The user has not yet chosen to resume or finish a drive from an earlier launch. */
+  /** An earlier launch left the drive recording, and Resume or Finish is still to be offered. */
   isRecovered: boolean;
   isWriteFailing: boolean;
   hasUnseenLimitStop: boolean;
 }
 
 const initialState: RecordingState = {
+  permissions: { access: 'undetermined', background: 'undetermined' },
   snapshot: null,
   track: EMPTY_LIVE_TRACK,
   routeProgress: null,
@@ -50,13 +61,28 @@ export const recordingSlice = createSlice({
       Object.assign(state, payload);
     },
     driveClosed: (
-      _state,
+      { permissions },
       { payload }: PayloadAction<{ isLimitReached: boolean }>,
-    ) => ({ ...initialState, hasUnseenLimitStop: payload.isLimitReached }),
+    ) => ({
+      ...initialState,
+      permissions,
+      hasUnseenLimitStop: payload.isLimitReached,
+    }),
     plannedRouteChosen(state, { payload }: PayloadAction<Route | null>) {
       state.plannedRoute = payload;
     },
-    recoveryResolved(state) {
+    permissionsChecked(
+      { permissions },
+      { payload }: PayloadAction<Partial<LocationPermissions>>,
+    ) {
+      // Android reports a first refusal as undetermined, which would hide the settings prompt.
+      const { access, background } = { ...permissions, ...payload };
+      if (access !== 'undetermined' || permissions.access !== 'denied') {
+        permissions.access = access;
+      }
+      permissions.background = background;
+    },
+    recoveryOffered(state) {
       state.isRecovered = false;
     },
     writeStatusChanged(state, { payload }: PayloadAction<boolean>) {
@@ -79,7 +105,8 @@ export const {
   driveUpdated,
   driveClosed,
   plannedRouteChosen,
-  recoveryResolved,
+  permissionsChecked,
+  recoveryOffered,
   writeStatusChanged,
   limitStopSeen,
 } = recordingSlice.actions;
