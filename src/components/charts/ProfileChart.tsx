@@ -5,21 +5,22 @@ import { AppText } from 'components/ui/AppText';
 import { spacing } from 'theme';
 
 import { ChartScrubber } from './ChartScrubber';
-import { createProfileGeometry, type ProfilePoint } from './profileGeometry';
+import {
+  createProfileGeometry,
+  type ProfileLayout,
+  type ProfilePoint,
+} from './profileGeometry';
 import { ProfilePlot, type ProfileDecorations } from './ProfilePlot';
 
 /** A screen reader crosses the chart in this many steps. */
 const STEP_COUNT = 20;
 
-interface Props extends ProfileDecorations {
+interface Props
+  extends ProfileDecorations, Partial<Omit<ProfileLayout, 'width'>> {
   /** At least two, by increasing x. */
   points: readonly ProfilePoint[];
   /** What a screen reader says for the chart. */
   label: string;
-  height?: number;
-  /** The y axis covers at least this much, so that a flat profile looks flat. */
-  minYSpan?: number;
-  isZeroBased?: boolean;
   /** Spread below the chart, from its left edge to its right. */
   xLabels?: string[];
   /** Labels the top and bottom of the y axis. */
@@ -45,6 +46,7 @@ export function ProfileChart({
   height = 96,
   minYSpan = 1,
   isZeroBased = false,
+  xRange,
   xLabels = [],
   formatY,
   onCursorChange,
@@ -57,6 +59,7 @@ export function ProfileChart({
     height,
     minYSpan,
     isZeroBased,
+    xRange,
   });
   const yAxisValues = formatY ? [geometry.maxY, geometry.minY] : [];
 
@@ -139,7 +142,7 @@ export function ProfileChart({
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row' },
   yAxis: {
-    minWidth: 48,
+    minWidth: 52,
     alignItems: 'flex-end',
     justifyContent: 'space-between',
   },

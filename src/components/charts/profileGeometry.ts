@@ -12,6 +12,8 @@ export interface ProfileLayout {
   /** The y axis covers at least this much, so that a flat profile looks flat. */
   minYSpan: number;
   isZeroBased: boolean;
+  /** The x axis. Defaults to the extent of the points. */
+  xRange?: readonly [startX: number, endX: number];
 }
 
 export interface ProfileGeometry {
@@ -34,7 +36,7 @@ const PLOT_INSET = 7;
 /** @param points At least two, by increasing x. */
 export function createProfileGeometry(
   points: readonly ProfilePoint[],
-  { width, height, minYSpan, isZeroBased }: ProfileLayout,
+  { width, height, minYSpan, isZeroBased, xRange }: ProfileLayout,
 ): ProfileGeometry {
   const xValues = points.map(({ x }) => x);
   const yValues = points.map(({ y }) => y);
@@ -45,7 +47,7 @@ export function createProfileGeometry(
   const maxY = yValues.reduce((max, y) => Math.max(max, y), minY + minYSpan);
 
   const xScale = scaleLinear(
-    [xValues[0], xValues[xValues.length - 1]],
+    xRange ?? [xValues[0], xValues[xValues.length - 1]],
     [PLOT_INSET, width - PLOT_INSET],
   ).clamp(true);
   const yScale = scaleLinear([minY, maxY], [height - PLOT_INSET, PLOT_INSET]);

@@ -12,16 +12,18 @@ const PAUSED_TRACK = buildStraightTrack(40).map((point, index) => ({
 }));
 
 it('draws no line across a pause', () => {
-  expect(
-    buildDriveTrack(buildFinishedDrive(), PAUSED_TRACK).segments,
-  ).toHaveLength(2);
+  expect(buildDriveTrack(PAUSED_TRACK, 760).segments).toHaveLength(2);
 });
 
 it('creates a route with the figures and gaps of the drive, and a private start', () => {
-  const route = createRouteFromDrive(buildFinishedDrive(), PAUSED_TRACK, {
-    id: 'route-1',
-    createdAt: '2026-10-01T08:00:00.000Z',
-  });
+  const route = createRouteFromDrive(
+    buildFinishedDrive(),
+    buildDriveTrack(PAUSED_TRACK, 760),
+    {
+      id: 'route-1',
+      createdAt: '2026-10-01T08:00:00.000Z',
+    },
+  );
 
   expect(route).toMatchObject({
     name: 'Sunday morning loop',

@@ -7,43 +7,38 @@ import type { Route } from 'domain/routes/route';
 
 import { buildDriveProfile, type ProfileSample } from './driveProfile';
 
-/** Colouring by curvature adds up to 600 vertices, and the map takes at most 2,000. */
-const MAX_MAP_VERTEX_COUNT = 1400;
-/** Enough to stay well within the off-route distance on a whole day's drive. */
-const MAX_ROUTE_VERTEX_COUNT = 10_000;
+/** Enough to measure curvature, and to follow a whole day's drive without a false off-route notice. */
+const MAX_TRACK_VERTEX_COUNT = 6000;
 
-/** All that Drive Detail shows of a track. Its size does not grow with the drive. */
+/** All that Drive Detail needs of a track. Its size is bounded, however long the drive. */
 export interface DriveTrack {
   segments: Coordinate[][];
   profile: ProfileSample[];
 }
 
-function simplifyTrack(
-  points: readonly TrackPoint[],
-  maxVertexCount: number,
-): Coordinate[][] {
-  return simplifySegments(splitIntoSegments(points), maxVertexCount).map(
-    (segment) => segment.map(({ lat, lng }) => ({ lat, lng })),
-  );
-}
-
 export function buildDriveTrack(
-  drive: Drive,
   points: readonly TrackPoint[],
+  distanceM: number,
 ): DriveTrack {
+  const segments = simplifySegments(
+    splitIntoSegments(points),
+    MAX_TRACK_VERTEX_COUNT,
+  );
   return {
-    segments: simplifyTrack(points, MAX_MAP_VERTEX_COUNT),
-    profile: buildDriveProfile(points, drive.distanceM),
+    segments: segments.map((segment) =>
+      segment.map(({ lat, lng }) => ({ lat, lng })),
+    ),
+    profile: buildDriveProfile(points, distanceM),
   };
 }
 
-/** @param points At least one. */
+/** @param track Has at least one position. */
 export function createRouteFromDrive(
   drive: Drive,
-  points: readonly TrackPoint[],
+  track: DriveTrack,
   identity: Pick<Route, 'id' | 'createdAt'>,
 ): Route {
-  return createRouteFromPath(simplifyTrack(points, MAX_ROUTE_VERTEX_COUNT), {
+  return createRouteFromPath(track.segments, {
     ...identity,
     name: drive.name,
     source: 'drive',

@@ -54,3 +54,16 @@ export function buildDriveProfile(
   if (movingCount > 0) addSample(lastMoved);
   return samples;
 }
+
+/** @param profile At least one sample. */
+export function findNearestSample(
+  profile: readonly ProfileSample[],
+  distanceM: number,
+): ProfileSample {
+  return profile.reduce((nearest, sample) =>
+    Math.abs(sample.distanceM - distanceM) <
+    Math.abs(nearest.distanceM - distanceM)
+      ? sample
+      : nearest,
+  );
+}

@@ -1,1 +1,64 @@
-export const memories = {} as const;
+export const memories = {
+  title: 'Memories',
+  count_one: '{{count}} memory',
+  count_other: '{{count}} memories',
+  kinds: { photo: 'Photo', video: 'Video', note: 'Note' },
+  atDistance: 'at {{distance}}',
+  pin: '{{kind}} at {{distance}}',
+  addHint:
+    'Drag along a chart to pick a spot, then pin a photo, video or note to it.',
+  addAt: 'Add memory at {{distance}}',
+  add: {
+    title: 'Add memory',
+    pinnedAt: 'Pinned at {{distance}}',
+    remaining: '{{remaining}} of {{limit}} free memories left',
+    photoCamera: 'Take photo',
+    videoCamera: 'Record video',
+    library: 'From library',
+    note: 'Write note',
+    quickNotesTitle: 'One-tap notes',
+    quickNotes: {
+      bends: 'Great bends',
+      view: 'Great view',
+      stop: 'Good stop',
+      surface: 'Bad surface',
+    },
+    notePlaceholder: 'What do you want to remember?',
+    saveNote: 'Save note',
+    saving: 'Saving…',
+    added: '{{kind}} pinned to your drive',
+    startFailed:
+      'A memory cannot be added right now. Check that your phone has free storage.',
+    recoveryFailed: 'The photo or video you just took could not be recovered.',
+    deniedTitle: 'Bendwise has no access',
+    deniedMessage:
+      'Allow the camera and photos in Settings. Notes work without them.',
+    pickFailedTitle: 'No photo or video came back',
+    pickFailedMessage: 'Try again, or leave a note instead.',
+    unsavedTitle: '{{kind}} not saved yet',
+    unsavedMessage:
+      'It is kept until you leave this screen. Check that your phone has free storage.',
+    unsavedLimitMessage:
+      'It is kept until you leave this screen. The free plan has no room for it.',
+    discardTitle: 'Discard this memory?',
+    keep: 'Keep it',
+  },
+  viewer: {
+    position: '{{kind}} · {{position}} of {{total}}',
+    map: 'Map of where this note is pinned',
+    previous: 'Previous',
+    next: 'Next',
+    editNote: 'Edit note',
+    editCaption: 'Edit caption',
+    addCaption: 'Add a caption',
+    caption: 'Caption',
+    fileMissingTitle: 'This file cannot be opened',
+    fileMissingMessage:
+      'It is missing from this phone or damaged. You can keep the pin and its caption, or delete the memory.',
+    delete: 'Delete memory',
+    deleteTitle: 'Delete this memory?',
+    deleteMessage: 'It is removed from Bendwise for good. The drive stays.',
+    deleted: 'Memory deleted',
+    deleteFailed: 'The memory could not be deleted. Try again.',
+  },
+} as const;
