@@ -10,15 +10,21 @@ export function buildRoadLine(
   seed: number = 1,
 ): Coordinate[] {
   const random = createRandom(seed);
-  const edgeCount = (lengthKm * 1000) / EDGE_LENGTH_M;
+  const edgeCount = Math.round((lengthKm * 1000) / EDGE_LENGTH_M);
   const line = [{ lat: 46, lng: 10 }];
   let turn = 0;
   let deviation = 0;
   for (let index = 0; index < edgeCount; index++) {
-    turn = 0.7 * turn + 16 * (random() - 0.5);
-    deviation = 0.985 * deviation + turn;
+    turn = 0.7 * turn + 22 * (random() - 0.5);
+    deviation = 0.95 * deviation + turn;
     const bearing = (360 * index) / edgeCount + deviation;
     line.push(offsetCoordinate(line[index], bearing, EDGE_LENGTH_M));
   }
-  return line;
+  // Spreading the remaining gap over every edge closes the loop.
+  const latGap = line[0].lat - line[edgeCount].lat;
+  const lngGap = line[0].lng - line[edgeCount].lng;
+  return line.map(({ lat, lng }, index) => ({
+    lat: lat + (latGap * index) / edgeCount,
+    lng: lng + (lngGap * index) / edgeCount,
+  }));
 }

@@ -71,6 +71,15 @@ describe('saving', () => {
     expect((await repository.findRoute('stored-0')).name).toBe('Renamed');
   });
 
+  it('adds bumps that arrive after the save', async () => {
+    const { repository } = await setUpRepository(1);
+    const bumps = [{ lat: 46.02, lng: 10 }];
+    await repository.updateBumps('stored-0', bumps);
+    expect(await repository.findRoute('stored-0')).toEqual(
+      buildRoute({ id: 'stored-0', bumps }),
+    );
+  });
+
   it('rejects on a full disk and succeeds on a retry', async () => {
     const { repository, databaseFile } = await setUpRepository(1);
     databaseFile.controls.isDiskFull = true;

@@ -1,3 +1,4 @@
+import type { Coordinate } from 'domain/geometry/coordinate';
 import type { Route } from 'domain/routes/route';
 import { getRemainingQuota, type Tier } from 'domain/tiers/limits';
 import type { Database, SqlExecutor } from 'services/interfaces/database';
@@ -20,6 +21,8 @@ export interface RouteRepository {
   /** Leaves a stored route with the same id as it is. */
   saveRoute(route: Route, tier: Tier): Promise<SaveOutcome>;
   renameRoute(id: string, name: string): Promise<void>;
+  /** Completes a route that was saved before its bump lookup returned. Does nothing for an unknown id. */
+  updateBumps(id: string, bumps: Coordinate[]): Promise<void>;
   /** Returns the row for `restoreRoute`, or null when no route has this id. */
   deleteRoute(id: string): Promise<RouteRow | null>;
   /** Undoes a deletion whatever the tier, because a downgraded user may hold more routes than the limit. */
@@ -92,6 +95,12 @@ export function createRouteRepository(database: Database): RouteRepository {
 
     renameRoute: (id, name) =>
       database.run('UPDATE routes SET name = ? WHERE id = ?', [name, id]),
+
+    updateBumps: (id, bumps) =>
+      database.run(
+        "UPDATE routes SET details = json_set(details, '$.bumps', json(?)) WHERE id = ?",
+        [JSON.stringify(bumps), id],
+      ),
 
     deleteRoute: (id) =>
       database.runTransaction(async (transaction) => {
