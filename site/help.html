@@ -60,9 +60,8 @@
       <details>
         <summary>How do I rename or delete a route?</summary>
         <p>
-          Open it from your Library and use the buttons beside its name. You can
-          also swipe a route to the left to delete it. Undo brings it straight
-          back.
+          Open it from your Library and tap the pencil or the bin. You can also
+          swipe a route to the left to delete it. Undo brings it straight back.
         </p>
       </details>
       <details>
