@@ -14,6 +14,10 @@ import {
   createMemoryRepository,
   type MemoryRepository,
 } from './storage/memoryRepository';
+import {
+  createPlanRepository,
+  type PlanRepository,
+} from './storage/planRepository';
 import { createPreferences, type Preferences } from './storage/preferences';
 import {
   createRouteRepository,
@@ -25,6 +29,7 @@ export interface Services extends AppAdapters {
   driveRepository: DriveRepository;
   i18n: I18n;
   memoryRepository: MemoryRepository;
+  planRepository: PlanRepository;
   preferences: Preferences;
   recorder: Recorder;
   routeRepository: RouteRepository;
@@ -45,6 +50,7 @@ export function createServices(adapters: AppAdapters): Services {
     ...dependencies,
     driveRepository: createDriveRepository(dependencies.database),
     memoryRepository: createMemoryRepository(dependencies),
+    planRepository: createPlanRepository(dependencies.database),
     recorder: createRecorder(dependencies),
     routeRepository: createRouteRepository(dependencies.database),
   };
