@@ -63,7 +63,8 @@ export const pro = {
     renews: 'Renews on {{date}}',
     expires: 'Ends on {{date}}',
     lifetime: 'Yours for good',
-    manage: 'Change or cancel your subscription in your app store’s settings.',
+    manageTitle: 'Change or cancel',
+    manage: 'Your subscription is in your app store’s settings.',
   },
   benefits: {
     roadBook: 'All {{roadCount}} roads in the Road Book',

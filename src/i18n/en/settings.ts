@@ -1,1 +1,45 @@
-export const settings = {} as const;
+export const settings = {
+  units: 'Units',
+  distance: 'Distance and height',
+  distanceUnits: { km: 'Kilometres', mi: 'Miles' },
+  heightUnits: { km: 'Heights are in metres', mi: 'Heights are in feet' },
+  speed: 'Speed',
+  speedUnits: { kmh: 'km/h', mph: 'mph' },
+  mapAndRecording: 'Map and recording',
+  mapType: 'Default map type',
+  samplingRate: 'GPS sampling rate',
+  samplingNote:
+    'Applies from your next drive. A longer interval uses less storage.',
+  seconds: '{{seconds}} s',
+  support: 'Help and privacy',
+  help: 'Help',
+  privacy: 'Privacy',
+  privacyNote: 'No account, no ads, no tracking',
+  pageFailed: 'That page could not be opened.',
+  data: 'Your data',
+  reset: 'Erase all data',
+  resetNote: 'Routes, drives and memories',
+  resetTitle: 'Erase all your data?',
+  resetMessage:
+    'This stops any recording and deletes every route, drive, memory, photo, video and exported file in Bendwise. It cannot be undone. Your purchase and settings stay.',
+  resetConfirm: 'Erase everything',
+  resetDone: 'All your data is erased',
+  resetFailed: 'Some data could not be erased. Try again.',
+  about: 'About',
+  version: 'Version {{version}}',
+  credits: {
+    routes: {
+      title: 'Routes, search and speed bumps',
+      text: '© OpenStreetMap contributors, ODbL',
+    },
+    roadBook: {
+      title: 'Road Book and viewpoints',
+      text: 'Checked against OpenStreetMap (ODbL), GeoNames (CC BY 4.0), Who’s On First (whosonfirst.mapzen.com#License), NaPTAN (Open Government Licence) and the Copernicus DEM',
+    },
+    map: { title: 'Map', text: 'Google Maps' },
+    typeface: {
+      title: 'Type and icons',
+      text: 'Plus Jakarta Sans (OFL) and Ionicons (MIT)',
+    },
+  },
+} as const;
