@@ -18,6 +18,8 @@ const TRANSFORMED_PACKAGES = [
   '@exodus',
 ];
 
+const BABEL_TRANSFORM = ['babel-jest', { presets: ['babel-preset-expo'] }];
+
 const sharedOptions = {
   moduleDirectories: ['node_modules', 'src'],
   modulePathIgnorePatterns: ['<rootDir>/.cache/'],
@@ -34,7 +36,7 @@ module.exports = {
       displayName: 'node',
       testMatch: ['**/*.test.ts'],
       transform: {
-        '\\.[cm]?[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }],
+        '\\.[cm]?[jt]sx?$': BABEL_TRANSFORM,
       },
       setupFiles: ['<rootDir>/test/setUpProperties.ts'],
     },
@@ -43,6 +45,7 @@ module.exports = {
       displayName: 'app',
       preset: 'jest-expo',
       testMatch: ['**/*.test.tsx'],
+      transform: { '\\.mjs$': BABEL_TRANSFORM },
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFilesAfterEnv: ['<rootDir>/test/setUpApp.ts'],
     },

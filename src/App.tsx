@@ -73,5 +73,5 @@ export function App({
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, backgroundColor: colors.background },
+  root: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
 });

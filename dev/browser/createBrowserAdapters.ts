@@ -58,6 +58,8 @@ export function createBrowserAdapters(): BrowserAdapters {
       setItem: async (key, value) => localStorage.setItem(key, value),
     },
   });
+  const system = createFakeSystem(new Intl.Locale(navigator.language).region);
+  window.addEventListener('focus', system.returnToForeground);
   return {
     ...fakes,
     databaseFile: createSqlJsDatabaseFile({
@@ -69,8 +71,8 @@ export function createBrowserAdapters(): BrowserAdapters {
     MapView: SvgMapView,
     mediaPicker: createBrowserMediaPicker(),
     mediaStore: createBrowserMediaStore(),
-    siteUrl: ADDRESSES.siteUrl || location.origin,
-    system: createFakeSystem(new Intl.Locale(navigator.language).region),
+    siteUrl: ADDRESSES.siteUrl || `${location.origin}/site`,
+    system,
     VideoPlayer: BrowserVideoPlayer,
   };
 }

@@ -7,5 +7,10 @@ import { createBrowserAdapters } from './createBrowserAdapters';
 import { exposeTestHandle } from './testHandle';
 
 const adapters = createBrowserAdapters();
-const runtime = startApp(adapters, createDevelopmentFrame(adapters));
+// Browser tests that deliver their own fixes set this to 0.
+const initialSpeedKmh = Number(localStorage.getItem('simulatedSpeedKmh') ?? 70);
+const runtime = startApp(
+  adapters,
+  createDevelopmentFrame({ ...adapters, device: adapters, initialSpeedKmh }),
+);
 exposeTestHandle(adapters, runtime);

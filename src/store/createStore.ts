@@ -9,17 +9,23 @@ import {
 import type { Services } from 'services/createServices';
 
 import { createPersistenceListener } from './middlewares/createPersistenceListener';
+import { billingApi } from './queries/billingApi';
 import { storageApi } from './queries/storageApi';
+import { generationSlice } from './slices/generationSlice';
+import { planSlice } from './slices/planSlice';
 import { recordingSlice } from './slices/recordingSlice';
 import { sessionSlice } from './slices/sessionSlice';
 import { settingsSlice } from './slices/settingsSlice';
 import { tierSlice } from './slices/tierSlice';
 
 const reducer = combineSlices(
+  generationSlice,
+  planSlice,
   recordingSlice,
   sessionSlice,
   settingsSlice,
   tierSlice,
+  billingApi,
   storageApi,
 );
 
@@ -42,7 +48,7 @@ export function createStore(
         serializableCheck: false,
       })
         .prepend(createPersistenceListener(services, onWriteError))
-        .concat(storageApi.middleware),
+        .concat(billingApi.middleware, storageApi.middleware),
     enhancers: (getDefaultEnhancers) =>
       getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });

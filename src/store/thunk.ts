@@ -1,8 +1,4 @@
-import {
-  createAsyncThunk,
-  type ThunkAction,
-  type UnknownAction,
-} from '@reduxjs/toolkit';
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 
 import type { Services } from 'services/createServices';
 
@@ -14,8 +10,3 @@ export type AppThunk<Result = void> = ThunkAction<
   Services,
   UnknownAction
 >;
-
-export const createAppAsyncThunk = createAsyncThunk.withTypes<{
-  state: RootState;
-  extra: Services;
-}>();

@@ -67,6 +67,10 @@ export const test = base.extend({
     // Fast Refresh would reload the app when a file changes during the run.
     await page.routeWebSocket(/\/(hot|message)/, () => {});
 
+    await page.addInitScript(() =>
+      localStorage.setItem('simulatedSpeedKmh', '0'),
+    );
+
     const app = createAppDriver(page);
     await app.launch();
     await runTest(app);

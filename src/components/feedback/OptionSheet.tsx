@@ -45,6 +45,7 @@ export function OptionSheet<Value extends string | number>({
             key={value}
             {...row}
             isLarge={isLarge}
+            trailing={selectedValue === undefined ? null : undefined}
             isChecked={
               selectedValue === undefined ? undefined : value === selectedValue
             }

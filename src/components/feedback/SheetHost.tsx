@@ -6,12 +6,17 @@ import {
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+type RenderSheet<Result> = (
+  close: (result: Result | null) => void,
+) => ReactElement;
+
 /**
- * Shows a sheet and resolves with the value passed to `close`. A sheet that another one replaces
- * resolves with null.
+ * Shows a sheet and resolves with the value passed to `close`. A new sheet replaces the open one,
+ * which resolves with null, unless that one `holdsInput`: then the new sheet waits for it.
  */
 export type OpenSheet = <Result>(
-  render: (close: (result: Result | null) => void) => ReactElement,
+  render: RenderSheet<Result>,
+  options?: { holdsInput: boolean },
 ) => Promise<Result | null>;
 
 export const OpenSheetContext = createContext<OpenSheet | null>(null);
@@ -26,8 +31,12 @@ function createSheetOpener(
 ): OpenSheet {
   let latestId = 0;
   let dismissPrevious: (() => void) | undefined;
-  return (render) =>
-    new Promise((resolve) => {
+  let pendingInput: Promise<unknown> | null = null;
+
+  function showSheet<Result>(
+    render: RenderSheet<Result>,
+  ): Promise<Result | null> {
+    return new Promise((resolve) => {
       dismissPrevious?.();
       dismissPrevious = () => resolve(null);
       Keyboard.dismiss();
@@ -38,6 +47,16 @@ function createSheetOpener(
       });
       setActiveSheet({ id, element });
     });
+  }
+
+  return async (render, options) => {
+    if (pendingInput && options?.holdsInput) return null;
+    while (pendingInput) await pendingInput;
+    const result = showSheet(render);
+    if (options?.holdsInput)
+      pendingInput = result.finally(() => (pendingInput = null));
+    return result;
+  };
 }
 
 /**

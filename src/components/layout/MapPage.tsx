@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppMap, type AppMapProps } from 'components/map/AppMap';
@@ -11,30 +11,38 @@ import { PageBody, type PageBodyProps } from './PageBody';
 interface Props extends PageBodyProps {
   navigationKind: NavigationKind;
   map: Omit<AppMapProps, 'insets'>;
-  /** Share of the screen's height that the map takes. */
-  mapHeightFraction?: number;
+  /** The height that the content needs. The map takes the rest, and never less than about a third of the screen. */
+  panelHeight?: number;
   /** Floating controls along the top of the map, after the navigation button. */
   actions?: ReactNode;
   /** Floating content along the bottom of the map. */
   mapFooter?: ReactNode;
+  /** Keeps the camera's view clear of the footer. */
+  mapFooterHeight?: number;
 }
 
 /** A map with floating controls above a panel of content. */
 export function MapPage({
   navigationKind,
   map,
-  mapHeightFraction = 0.42,
+  panelHeight = 500,
   actions,
   mapFooter,
+  mapFooterHeight = 0,
   ...bodyProps
 }: Props): ReactElement {
-  const controlsTop = useSafeAreaInsets().top + spacing.sm;
+  const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const controlsTop = insets.top + spacing.sm;
   return (
     <View style={styles.page}>
-      <View style={{ height: `${mapHeightFraction * 100}%` }}>
+      <View style={styles.map}>
         <AppMap
           {...map}
-          insets={{ top: controlsTop + sizes.touchTarget, bottom: radius.xl }}
+          insets={{
+            top: controlsTop + sizes.touchTarget,
+            bottom: radius.xl + mapFooterHeight,
+          }}
         />
         <View style={[styles.controls, { top: controlsTop }]}>
           <NavigationButton kind={navigationKind} isFloating />
@@ -42,7 +50,12 @@ export function MapPage({
         </View>
         <View style={[styles.controls, styles.mapFooter]}>{mapFooter}</View>
       </View>
-      <View style={styles.panel}>
+      <View
+        style={[
+          styles.panel,
+          { height: panelHeight * fontScale + insets.bottom },
+        ]}
+      >
         <PageBody {...bodyProps} />
       </View>
     </View>
@@ -72,8 +85,9 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     alignItems: 'flex-end',
   },
+  map: { flex: 1, minHeight: '36%' },
   panel: {
-    flex: 1,
+    flexShrink: 1,
     marginTop: -radius.xl,
     paddingTop: spacing.lg,
     borderTopLeftRadius: radius.xl,

@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from 'components/ui/AppText';
 import { spacing } from 'theme';
 
+/** A longer title in large type would push the content off a small screen. */
+const MAX_LARGE_TITLE_LENGTH = 40;
+
 interface Props {
   title: string;
   subtitle?: string;
@@ -18,7 +21,10 @@ export function PageTitle({
 }: Props): ReactElement {
   return (
     <View style={styles.block}>
-      <AppText role='heading' variant={variant}>
+      <AppText
+        role='heading'
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : variant}
+      >
         {title}
       </AppText>
       {subtitle && <AppText color='textSecondary'>{subtitle}</AppText>}

@@ -6,7 +6,7 @@ import {
   type BoundingBox,
 } from 'domain/geometry/boundingBox';
 import type { Coordinate } from 'domain/geometry/coordinate';
-import { splitByCurvature } from 'domain/geometry/curvatureRuns';
+import { MAX_RUN_COUNT, splitByCurvature } from 'domain/geometry/curvatureRuns';
 import { measureBearing } from 'domain/geometry/geodesy';
 import { getPositionAt, measureLine } from 'domain/geometry/lineMeasure';
 import { simplifySegments } from 'domain/geometry/simplify';
@@ -15,8 +15,8 @@ import { colors, CURVATURE_COLORS, sizes } from 'theme';
 
 import type { MapMarker } from './AppMap';
 
-/** The casing repeats each vertex, so the map receives at most twice this many. */
-const MAX_COLORED_VERTEX_COUNT = 1000;
+/** The casing repeats each vertex, so with its markers the map receives under 2,000 points. */
+const MAX_COLORED_VERTEX_COUNT = 950;
 const ARROW_COUNT = 6;
 /** An arrow points along this share of the line, so that it follows the course that is visible when zoomed out. */
 const ARROW_SPAN_FRACTION = 0.008;
@@ -75,8 +75,15 @@ export function createDashedLine(
 export function createCurvatureLines(
   segments: readonly (readonly Coordinate[])[],
 ): MapLine[] {
+  const vertexCount = segments.reduce(
+    (count, segment) => count + segment.length,
+    0,
+  );
   const runs = segments.flatMap((segment, segmentIndex) =>
-    splitByCurvature(segment).map((run) => ({ ...run, segmentIndex })),
+    splitByCurvature(
+      segment,
+      (MAX_RUN_COUNT * segment.length) / vertexCount,
+    ).map((run) => ({ ...run, segmentIndex })),
   );
   const simplifiedRuns = simplifySegments(
     runs.map((run) => run.coordinates),

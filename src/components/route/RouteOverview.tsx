@@ -33,6 +33,8 @@ interface Props {
   isBumpLookupPending?: boolean;
 }
 
+const PANEL_HEIGHT = 350;
+const LEGEND_HEIGHT = 24;
 const NO_BUMPS: Coordinate[] = [];
 
 /** The layout that Preview, a saved route and a shared route have in common. */
@@ -63,7 +65,8 @@ export function RouteOverview({
   return (
     <MapPage
       navigationKind='back'
-      mapHeightFraction={0.5}
+      panelHeight={PANEL_HEIGHT}
+      mapFooterHeight={LEGEND_HEIGHT}
       map={{
         label: t('preview.map'),
         contentKey: route.id,
@@ -96,7 +99,10 @@ export function RouteOverview({
             label={t('preview.driveTime')}
           />
         )}
-        <Metric value={formatNumber(bendCount)} label={t('preview.bends')} />
+        {/* A link carries a simplified line, whose count would differ from the sender's. */}
+        {route.source !== 'link' && (
+          <Metric value={formatNumber(bendCount)} label={t('preview.bends')} />
+        )}
       </MetricRow>
       <RouteNotes route={route} isBumpLookupPending={isBumpLookupPending} />
       {children}

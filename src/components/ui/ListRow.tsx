@@ -13,7 +13,7 @@ interface Props {
   subtitle?: string;
   icon?: IconGlyph;
   tone?: Tone;
-  /** Replaces the chevron of a pressable row. */
+  /** Replaces the chevron of a pressable row; null leaves it out. */
   trailing?: ReactNode;
   onPress?: () => void;
   /** Makes the row a radio option. */
@@ -55,7 +55,7 @@ export function ListRow({
           </AppText>
         )}
       </View>
-      {trailing ?? indicator}
+      {trailing === undefined ? indicator : trailing}
     </>
   );
   const style = [styles.row, isLarge && styles.large];

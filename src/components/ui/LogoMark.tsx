@@ -15,7 +15,7 @@ export function LogoMark({ size }: { size: number }): ReactElement {
       <Rect
         width={LOGO.size}
         height={LOGO.size}
-        rx={26}
+        rx={LOGO.cornerRadius}
         fill={colors.primaryContainer}
       />
       <Path

@@ -20,11 +20,12 @@ export function decodePolyline(
   polyline: string,
   precision: number = STORED_PRECISION,
 ): Coordinate[] {
-  return decode(polyline, precision).map(([lat, lng]) => {
-    const coordinate = { lat, lng };
+  return decode(polyline, precision).map((position) => {
+    // Array destructuring allocates an iterator per position, which is slow without a JIT.
+    const coordinate = { lat: position[0], lng: position[1] };
     if (!isValidCoordinate(coordinate)) {
       throw new RangeError(
-        `Polyline position ${lat},${lng} is out of range at precision ${precision}`,
+        `Polyline position ${position} is out of range at precision ${precision}`,
       );
     }
     return coordinate;

@@ -37,8 +37,9 @@ export function useSheets(): Sheets {
     chooseOption: (list) =>
       openSheet((close) => <OptionSheet {...list} onClose={close} />),
     requestText: (entry) =>
-      openSheet<boolean>((close) => (
-        <TextEntrySheet {...entry} onClose={close} />
-      )).then(Boolean),
+      openSheet<boolean>(
+        (close) => <TextEntrySheet {...entry} onClose={close} />,
+        { holdsInput: true },
+      ).then(Boolean),
   };
 }

@@ -1,10 +1,25 @@
 import { preferencesLoaded } from 'store/events';
+import { lastPlanLoaded } from 'store/slices/planSlice';
 import { startupFailed } from 'store/slices/sessionSlice';
 import type { AppThunk } from 'store/thunk';
 
 import { verifyEntitlement } from './entitlementActions';
 
-/** Loads what the first screen needs. Nothing here reads the database, so its size does not delay start-up. */
+function loadLastPlan(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { planRepository }) => {
+    try {
+      const form = await planRepository.loadPlan();
+      if (form) dispatch(lastPlanLoaded(form));
+    } catch (error) {
+      console.warn(
+        'Reading the last plan failed; Plan starts from its defaults',
+        error,
+      );
+    }
+  };
+}
+
+/** Nothing here reads routes or drives, so their number does not delay start-up. */
 export function loadStartupState(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { preferences, clock }) => {
     try {
@@ -19,6 +34,9 @@ export function loadStartupState(): AppThunk<Promise<void>> {
       dispatch(startupFailed());
       return;
     }
-    await dispatch(verifyEntitlement());
+    await Promise.all([
+      dispatch(verifyEntitlement()),
+      dispatch(loadLastPlan()),
+    ]);
   };
 }

@@ -2,12 +2,13 @@ import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
 
 import type { Services } from 'services/createServices';
 import type { RootState } from 'store/createStore';
+import { isPlanEdit } from 'store/slices/planSlice';
 import { settingsChanged } from 'store/slices/settingsSlice';
 import { entitlementVerified, generationCounted } from 'store/slices/tierSlice';
 
 /** Stores small state after the events that change it. */
 export function createPersistenceListener(
-  { preferences }: Services,
+  { preferences, planRepository }: Services,
   onWriteError: (error: unknown) => void,
 ): Middleware {
   const { middleware, startListening } = createListenerMiddleware<RootState>({
@@ -27,6 +28,10 @@ export function createPersistenceListener(
     actionCreator: generationCounted,
     effect: (_action, { getState }) =>
       preferences.save('usage', getState().tier.usage),
+  });
+  startListening({
+    matcher: isPlanEdit,
+    effect: (_action, { getState }) => planRepository.savePlan(getState().plan),
   });
 
   return middleware;

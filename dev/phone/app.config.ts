@@ -1,0 +1,22 @@
+// Lets this file import other TypeScript files.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { createExpoConfig } from '../../config/createExpoConfig';
+
+const { GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
+
+const config: ExpoConfig = {
+  ...createExpoConfig({
+    applicationId: 'app.bendwise.dev',
+    assetDirectory: '../../assets',
+    environment: process.env,
+  }),
+  name: 'Bendwise Dev',
+  extra: {
+    hasMapKeys: Boolean(GOOGLE_MAPS_ANDROID_KEY && GOOGLE_MAPS_IOS_KEY),
+  },
+};
+
+export default config;
