@@ -3,9 +3,12 @@ import { z } from 'zod';
 import { readGpx } from 'domain/gpx/readGpx';
 import type { LocationFix } from 'domain/recording/locationFix';
 
+import { getTimeRangeMs } from './replayFixes';
+
 /** GPX has no accuracy in metres; this is a phone's under an open sky. */
 const ASSUMED_ACCURACY_M = 5;
 const UNKNOWN_SPEED_MS = -1;
+const MIN_MEAN_INTERVAL_MS = 10;
 
 const timeSchema = z.union(
   [
@@ -59,6 +62,16 @@ async function readGpxFixes(bytes: Uint8Array): Promise<LocationFix[][]> {
     );
 }
 
+/** Times in seconds, or all equal, would otherwise replay as a drive of 0 m. */
+function assertPlausibleTimes(fixes: LocationFix[]): void {
+  const [startMs, endMs] = getTimeRangeMs(fixes);
+  if (endMs - startMs < (fixes.length - 1) * MIN_MEAN_INTERVAL_MS) {
+    throw new Error(
+      `${fixes.length} points span only ${endMs - startMs} ms; times must differ, and be ISO 8601 or milliseconds`,
+    );
+  }
+}
+
 /** Reads the timed points of a GPX file's tracks, or a JSON array of fixes, as non-empty segments. */
 export async function readRecording(
   bytes: Uint8Array,
@@ -71,5 +84,6 @@ export async function readRecording(
   if (timedSegments.length === 0) {
     throw new Error('The file has no track point with a time');
   }
+  assertPlausibleTimes(timedSegments.flat());
   return timedSegments;
 }

@@ -45,6 +45,10 @@ test('replays the segments of a GPX track with a pause between them, past the fr
 
 test.each([
   ['[]', 'no track point with a time'],
+  [
+    '[{ "t": 0, "lat": 46, "lng": 10 }, { "t": 1, "lat": 46, "lng": 10 }]',
+    '2 points span only 1 ms',
+  ],
   ['[{ "t": 0, "lat": "46", "lng": 10 }]', 'index 0, field lat'],
   [
     '<gpx><trk><trkseg><trkpt lat="46" lon="10"/></trkseg></trk></gpx>',

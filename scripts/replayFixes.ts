@@ -8,7 +8,7 @@ import { createTestRecorder } from '../test/createTestRecorder';
 /** The totals do not depend on the batch size; batches only save transactions. */
 const BATCH_SIZE = 200;
 
-function getTimeRangeMs(fixes: LocationFix[]): [number, number] {
+export function getTimeRangeMs(fixes: LocationFix[]): [number, number] {
   const timesMs = fixes
     .map(({ t }) => t)
     .sort((first, second) => first - second);

@@ -9,15 +9,21 @@ interface Props {
   icon: IconGlyph;
   label: string;
   onPress: () => void;
+  /** Raised on a disc, for use over the map. */
+  isFloating?: boolean;
 }
 
-/** Floats over the live map. */
-export function GloveIconButton({ icon, label, onPress }: Props): ReactElement {
+export function GloveIconButton({
+  icon,
+  label,
+  onPress,
+  isFloating,
+}: Props): ReactElement {
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
-      style={styles.button}
+      style={[styles.button, isFloating && styles.floating]}
       pressedStyle={styles.pressed}
     >
       <Icon name={icon} size={26} />
@@ -31,9 +37,9 @@ const styles = StyleSheet.create({
     height: sizes.gloveTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.full,
+    borderRadius: radius.md,
     backgroundColor: colors.surface,
-    boxShadow: FLOATING_SHADOW,
   },
+  floating: { borderRadius: radius.full, boxShadow: FLOATING_SHADOW },
   pressed: { backgroundColor: colors.outlineVariant },
 });

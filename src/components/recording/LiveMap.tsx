@@ -20,6 +20,7 @@ import { RouteProgressPill } from './RouteProgressPill';
 /** About half a minute of road in each direction. */
 const FOLLOW_RADIUS_M = 700;
 const MIN_HEIGHT = 150;
+const PROGRESS_PILL_HEIGHT = 36;
 
 interface Props {
   recording: LiveRecording;
@@ -69,6 +70,10 @@ export function LiveMap({
             label={t('recording.map.label')}
             contentKey={plannedRoute?.id}
             cameraBox={cameraBox}
+            insets={{
+              top: routeProgress ? PROGRESS_PILL_HEIGHT : 0,
+              bottom: 0,
+            }}
             lines={lines}
             markers={[...routeMarkers, ...positionMarkers]}
           />
@@ -87,6 +92,7 @@ export function LiveMap({
       <View style={styles.buttons}>
         {snapshot?.position && lines.length > 0 && (
           <GloveIconButton
+            isFloating
             icon={prefersOverview ? 'locate' : 'expand'}
             label={t(
               prefersOverview

@@ -10,19 +10,27 @@ import type { RecordScreenState } from 'hooks/record/useRecordScreen';
 import { selectTier } from 'store/slices/tierSlice';
 import { spacing } from 'theme';
 
+import { GloveIconButton } from './GloveIconButton';
+
+const TOGGLE_ICONS = { pause: 'pause', resume: 'play' } as const;
+
 interface Props extends RecordScreenState {
-  hasMemoryButton: boolean;
+  /** Fits the controls into one row. */
+  isCompact: boolean;
 }
 
 export function RecordingControls({
   recording: { phase },
   isStarting,
   isFinishing,
-  hasMemoryButton,
+  isLocatingMemory,
+  isCompact,
+  canNavigate,
   start,
   togglePause,
   stop,
   addMemory,
+  navigateRest,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const limitS = TIER_LIMITS[useAppSelector(selectTier)].recordingSeconds;
@@ -46,38 +54,56 @@ export function RecordingControls({
     );
   }
 
-  const isRecording = phase === 'recording';
+  const toggle = phase === 'recording' ? 'pause' : 'resume';
+  const buttonStyle = isCompact ? styles.compactButton : styles.button;
   return (
     <>
-      {hasMemoryButton && (
-        <Button
-          isLarge
-          variant='secondary'
-          icon='camera-outline'
-          label={t('recording.controls.addMemory')}
-          onPress={addMemory}
-        />
+      {!isCompact && (
+        <View style={styles.row}>
+          <Button
+            isLarge
+            variant='secondary'
+            icon='camera-outline'
+            label={t('recording.controls.addMemory')}
+            isBusy={isLocatingMemory}
+            onPress={addMemory}
+            style={buttonStyle}
+          />
+          {canNavigate && (
+            <Button
+              isLarge
+              variant='secondary'
+              icon='navigate-outline'
+              label={t('recording.route.navigate')}
+              onPress={navigateRest}
+              style={buttonStyle}
+            />
+          )}
+        </View>
       )}
       <View style={styles.row}>
+        {isCompact && (
+          <GloveIconButton
+            icon='camera-outline'
+            label={t('recording.controls.addMemory')}
+            onPress={addMemory}
+          />
+        )}
         <Button
           isLarge
-          icon={isRecording ? 'pause' : 'play'}
-          label={t(
-            isRecording
-              ? 'recording.controls.pause'
-              : 'recording.controls.resume',
-          )}
+          icon={isCompact ? undefined : TOGGLE_ICONS[toggle]}
+          label={t(`recording.controls.${toggle}`)}
           onPress={togglePause}
-          style={styles.button}
+          style={buttonStyle}
         />
         <Button
           isLarge
           variant='danger'
-          icon='stop'
+          icon={isCompact ? undefined : 'stop'}
           label={t('recording.controls.stop')}
           isBusy={isFinishing}
           onPress={stop}
-          style={styles.button}
+          style={buttonStyle}
         />
       </View>
     </>
@@ -86,5 +112,7 @@ export function RecordingControls({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '45%' },
+  // The minimum widths make the buttons equal, and large text still wraps them to the next row.
+  button: { flexGrow: 1, minWidth: '48%' },
+  compactButton: { flexGrow: 1, minWidth: '35%' },
 });

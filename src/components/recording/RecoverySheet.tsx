@@ -24,7 +24,7 @@ export function RecoverySheet({ onClose }: Props): ReactElement {
       icon='radio-button-on'
       title={t(`recording.recovery.${kind}Title`)}
       message={t(`recording.recovery.${kind}Message`, {
-        name: recording.snapshot?.name,
+        name: recording.snapshot?.name ?? '',
       })}
       onDismiss={() => onClose(null)}
     >

@@ -2,6 +2,7 @@ import { measureSegmentsLengthM } from 'domain/geometry/line';
 
 import { buildWindingLine } from '../../../test/builders/buildRoute';
 import {
+  createLiveTrack,
   EMPTY_LIVE_TRACK,
   extendLiveTrack,
   MAX_HISTORY_VERTEX_COUNT,
@@ -31,6 +32,16 @@ test('keeps the identity of its history when a point extends the tail', () => {
   const points = buildPoints(251);
   const track = extendLiveTrack(EMPTY_LIVE_TRACK, points.slice(0, -1));
   expect(extendLiveTrack(track, points.slice(-1)).history).toBe(track.history);
+});
+
+test('continues a recovered drive without a gap', () => {
+  const points = buildPoints(500);
+  const { history, tail } = extendLiveTrack(
+    createLiveTrack(points.slice(0, 250)),
+    points.slice(250),
+  );
+  expect(history).toHaveLength(1);
+  expect(history[0].at(-1)).toBe(tail[0]);
 });
 
 test('draws no line across a pause', () => {

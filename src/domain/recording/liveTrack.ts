@@ -3,6 +3,7 @@ import { measureDistanceM } from 'domain/geometry/geodesy';
 import { simplifySegments } from 'domain/geometry/simplify';
 
 import type { TrackPoint } from './drive';
+import { splitIntoSegments } from './trackSegments';
 
 const MIN_VERTEX_SPACING_M = 8;
 const MAX_TAIL_VERTEX_COUNT = 100;
@@ -34,6 +35,17 @@ function archiveTail({ history, tail }: LiveTrack): Coordinate[][] {
   return vertexCount > MAX_HISTORY_VERTEX_COUNT
     ? simplifySegments(segments, COMPACTED_HISTORY_VERTEX_COUNT)
     : segments;
+}
+
+/** For a whole recovered drive, which one simplification handles faster than `extendLiveTrack`. */
+export function createLiveTrack(points: readonly TrackPoint[]): LiveTrack {
+  return {
+    history: simplifySegments(
+      splitIntoSegments(points),
+      COMPACTED_HISTORY_VERTEX_COUNT,
+    ),
+    tail: points.slice(-1),
+  };
 }
 
 /** Returns `track` itself when `points` add nothing visible. */

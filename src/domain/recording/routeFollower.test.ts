@@ -24,7 +24,7 @@ function followLine(line) {
     follower,
     driveAlong(fromM, toM) {
       for (let distanceM = fromM; distanceM <= toM; distanceM += 25) {
-        follower.moveTo(getPositionAt(line, distanceM));
+        follower.moveAlong([getPositionAt(line, distanceM)]);
       }
     },
   };
@@ -37,7 +37,7 @@ function expectProgress(follower, status, remainingKm) {
 
 test('a loop has its whole length to go when the first fix is nearer to its end', () => {
   const { follower } = followLine(LOOP);
-  follower.moveTo(offsetCoordinate(LOOP.vertices.at(-1), 90, 5));
+  follower.moveAlong([offsetCoordinate(LOOP.vertices.at(-1), 90, 5)]);
   expectProgress(follower, 'onRoute', 100);
 });
 
@@ -50,21 +50,21 @@ test('driving to the start of a loop along its last stretch is not an arrival', 
 
 test('is approaching, and not off the route, before it first reaches the route', () => {
   const { follower } = followLine(LOOP);
-  follower.moveTo(ORIGIN);
+  follower.moveAlong([ORIGIN]);
   expectProgress(follower, 'approaching', 100);
 });
 
 test('holds the distance to go while off the route', () => {
   const { follower, driveAlong } = followLine(LOOP);
   driveAlong(0, 20_000);
-  follower.moveTo(ORIGIN);
+  follower.moveAlong([ORIGIN]);
   expectProgress(follower, 'offRoute', 80);
 });
 
 test('continues from where the vehicle rejoins', () => {
   const { follower, driveAlong } = followLine(LOOP);
   driveAlong(0, 20_000);
-  follower.moveTo(ORIGIN);
+  follower.moveAlong([ORIGIN]);
   driveAlong(25_000, 25_000);
   expectProgress(follower, 'onRoute', 75);
 });
@@ -96,7 +96,15 @@ test('does not count the gap between two segments', () => {
       ],
     }),
   );
-  follower.moveTo(first);
-  follower.moveTo(third);
+  follower.moveAlong([first]);
+  follower.moveAlong([third]);
   expectProgress(follower, 'onRoute', 2);
+});
+
+test('reaches the same progress from a whole track at once', () => {
+  const { follower } = followLine(LOOP);
+  follower.moveAlong(
+    Array.from({ length: 3801 }, (_, index) => getPositionAt(LOOP, index * 25)),
+  );
+  expectProgress(follower, 'onRoute', 5);
 });

@@ -13,6 +13,8 @@ const PROGRESS_ERROR_WEIGHT = 0.2;
 /** Driving backwards along the route is less likely than driving on. */
 const BACKWARD_PENALTY = 3;
 const ARRIVAL_DISTANCE_M = 60;
+/** Within a batch, such as a recovered drive, one match at this spacing keeps the progress. */
+const BATCH_STEP_M = 150;
 
 export interface RouteProgress {
   /** `approaching` lasts until the vehicle first reaches the route. */
@@ -25,7 +27,8 @@ export interface RouteProgress {
 
 export interface RouteFollower {
   getProgress(): RouteProgress;
-  moveTo(position: Coordinate): void;
+  /** @param positions The next part of the track, in time order. */
+  moveAlong(positions: readonly Coordinate[]): void;
 }
 
 /**
@@ -63,6 +66,21 @@ export function createRouteFollower(route: Route): RouteFollower {
     return best && best.alongM;
   }
 
+  function moveTo(position: Coordinate): void {
+    const alongM = findCoveredM(position);
+    if (alongM === null) {
+      if (status === 'onRoute') status = 'offRoute';
+      return;
+    }
+    // Near a loop's start, reaching the last stretch first is the way in and not an arrival.
+    const isFinalApproach =
+      route.finish === null && alongM - coveredM > lengthM * 0.9;
+    if (isFinalApproach) return;
+    coveredM = alongM;
+    lastMatch = position;
+    status = lengthM - coveredM <= ARRIVAL_DISTANCE_M ? 'arrived' : 'onRoute';
+  }
+
   return {
     getProgress: () => ({
       status,
@@ -70,19 +88,17 @@ export function createRouteFollower(route: Route): RouteFollower {
       remainingM: route.distanceM * (1 - coveredM / (lengthM || 1)),
     }),
 
-    moveTo(position) {
-      const alongM = findCoveredM(position);
-      if (alongM === null) {
-        if (status === 'onRoute') status = 'offRoute';
-        return;
+    moveAlong(positions) {
+      let previous: Coordinate | null = null;
+      for (const position of positions) {
+        const isSkipped =
+          previous !== null &&
+          position !== positions.at(-1) &&
+          measureDistanceM(previous, position) < BATCH_STEP_M;
+        if (isSkipped) continue;
+        moveTo(position);
+        previous = position;
       }
-      // Near a loop's start, reaching the last stretch first is the way in and not an arrival.
-      const isFinalApproach =
-        route.finish === null && alongM - coveredM > lengthM * 0.9;
-      if (isFinalApproach) return;
-      coveredM = alongM;
-      lastMatch = position;
-      status = lengthM - coveredM <= ARRIVAL_DISTANCE_M ? 'arrived' : 'onRoute';
     },
   };
 }

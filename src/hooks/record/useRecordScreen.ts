@@ -10,7 +10,10 @@ import { useSheets } from 'hooks/common/useSheets';
 import { useSingleFlight } from 'hooks/common/useSingleFlight';
 import { useHandOff } from 'hooks/handOff/useHandOff';
 import { useMemoryCapture } from 'hooks/memories/useMemoryCapture';
-import type { LocationAccess } from 'services/interfaces/locationProvider';
+import type {
+  LocationAccess,
+  LocationProvider,
+} from 'services/interfaces/locationProvider';
 import {
   checkPermissions,
   requestBackgroundPermission,
@@ -28,6 +31,8 @@ export interface RecordScreenState {
   accessProblem: Exclude<LocationAccess, 'granted' | 'undetermined'> | null;
   isStarting: boolean;
   isFinishing: boolean;
+  isLocatingMemory: boolean;
+  canNavigate: boolean;
   start(): void;
   togglePause(): void;
   stop(): void;
@@ -65,16 +70,18 @@ function useScreenWakeLock(isEnabled: boolean): void {
   }, [isEnabled, screenWakeLock]);
 }
 
+function findPosition(location: LocationProvider): Promise<Coordinate | null> {
+  return location.getCurrentPosition().catch((error: unknown) => {
+    console.warn('Reading the current position failed', error);
+    return null;
+  });
+}
+
 function usePhonePosition(isEnabled: boolean): Coordinate | null {
   const { location } = useServices();
   const [position, setPosition] = useState<Coordinate | null>(null);
   useEffect(() => {
-    if (!isEnabled) return;
-    location
-      .getCurrentPosition()
-      .then(setPosition, (error: unknown) =>
-        console.warn('Reading the current position failed', error),
-      );
+    if (isEnabled) void findPosition(location).then(setPosition);
   }, [isEnabled, location]);
   return position;
 }
@@ -82,7 +89,7 @@ function usePhonePosition(isEnabled: boolean): Coordinate | null {
 export function useRecordScreen(): RecordScreenState {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { links, system } = useServices();
+  const { links, location, system } = useServices();
   const { confirmAction } = useSheets();
   const { openHandOff } = useHandOff();
   const memoryCapture = useMemoryCapture();
@@ -122,16 +129,19 @@ export function useRecordScreen(): RecordScreenState {
     if (isConfirmed) await finish();
   }
 
-  function addMemory(): void {
-    if (!snapshot?.position) {
-      return showToast({
-        tone: 'primary',
-        message: t('recording.errors.noPosition'),
-      });
-    }
-    const { driveId, position, distanceM } = snapshot;
-    void memoryCapture.addMemory({ driveId, position, distanceM });
-  }
+  const [addMemory, isLocatingMemory] = useSingleFlight(async () => {
+    if (!snapshot) return;
+    const { driveId, distanceM, position: lastPosition } = snapshot;
+    // No fixes arrive during a pause, and the user may have walked to a viewpoint.
+    const position =
+      phase === 'recording' && lastPosition
+        ? lastPosition
+        : ((await findPosition(location)) ?? lastPosition);
+    if (position)
+      await memoryCapture.addMemory({ driveId, position, distanceM });
+    else
+      showToast({ tone: 'primary', message: t('recording.errors.noPosition') });
+  });
 
   function showSettingsFailure(): void {
     showToast({ tone: 'error', message: t('recording.errors.settings') });
@@ -144,6 +154,8 @@ export function useRecordScreen(): RecordScreenState {
       access === 'granted' || access === 'undetermined' ? null : access,
     isStarting,
     isFinishing,
+    isLocatingMemory,
+    canNavigate: routeProgress !== null && routeProgress.status !== 'arrived',
     start,
     togglePause,
     stop,

@@ -39,7 +39,7 @@ export const recording = {
   },
   signal: {
     good: 'GPS',
-    searching: 'Finding GPS',
+    searching: 'Locating',
     lost: 'No GPS',
     lostTitle: 'No GPS signal',
     lostMessage: 'Recording carries on when it returns.',
@@ -61,11 +61,11 @@ export const recording = {
     follow: 'Follow my position',
   },
   route: {
-    approaching: 'Head to the route · {{distance}} to go',
+    approaching: 'Join the route · {{distance}}',
     onRoute: '{{distance}} to go',
     offRoute: 'Off route · {{distance}} to go',
     arrived: 'You have arrived',
-    navigate: 'Navigate the rest',
+    navigate: 'Navigate',
     planned: 'Route to follow · {{distance}}',
     remove: 'Remove',
     replaceTitle: 'A drive is being recorded',
@@ -90,7 +90,7 @@ export const recording = {
     background: {
       title: 'Recording may stop in the background',
       message:
-        'Allow location all the time, so that it carries on while the screen is locked or another app is open.',
+        'To record with the screen locked or another app open, allow location all the time.',
       allow: 'Allow',
     },
   },

@@ -15,7 +15,7 @@ import {
 import { RecordingNotices } from 'components/recording/RecordingNotices';
 import { useRecordScreen } from 'hooks/record/useRecordScreen';
 
-/** Below this window height the figures shrink and Add memory moves onto the map, so that a driver need not scroll. */
+/** Below this window height the figures and controls shrink, so that a driver need not scroll. */
 const COMPACT_HEIGHT = 720;
 
 export function RecordScreen(): ReactElement {
@@ -23,7 +23,7 @@ export function RecordScreen(): ReactElement {
   const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
   const state = useRecordScreen();
   const { recording, accessProblem } = state;
-  const { phase, signal, routeProgress } = recording;
+  const { phase, signal } = recording;
 
   if (accessProblem && !phase) {
     return (
@@ -48,24 +48,18 @@ export function RecordScreen(): ReactElement {
       navigationKind='menu'
       barTitle={t('common.menu.Record')}
       actions={phase && <RecordingBadges phase={phase} signal={signal} />}
-      footer={<RecordingControls {...state} hasMemoryButton={!isCompact} />}
+      footer={<RecordingControls {...state} isCompact={isCompact} />}
     >
       <SpeedReadout recording={recording} isCompact={isCompact} />
       <RecordingMetrics recording={recording} isCompact={isCompact} />
       <RecordingNotices {...state} />
       <LiveMap recording={recording} position={state.position}>
-        {routeProgress && routeProgress.status !== 'arrived' && (
+        {isCompact && state.canNavigate && (
           <GloveIconButton
-            icon='navigate'
+            isFloating
+            icon='navigate-outline'
             label={t('recording.route.navigate')}
             onPress={state.navigateRest}
-          />
-        )}
-        {phase && isCompact && (
-          <GloveIconButton
-            icon='camera-outline'
-            label={t('recording.controls.addMemory')}
-            onPress={state.addMemory}
           />
         )}
       </LiveMap>

@@ -1,5 +1,5 @@
 import type { TrackPoint } from 'domain/recording/drive';
-import { EMPTY_LIVE_TRACK, extendLiveTrack } from 'domain/recording/liveTrack';
+import { createLiveTrack, extendLiveTrack } from 'domain/recording/liveTrack';
 import {
   createRouteFollower,
   type RouteFollower,
@@ -22,7 +22,7 @@ export function connectRecorder(): AppThunk<() => void> {
     let follower: RouteFollower | null = null;
 
     function followPoints(points: TrackPoint[]): RouteProgress | null {
-      for (const point of points) follower?.moveTo(point);
+      follower?.moveAlong(points);
       return follower && follower.getProgress();
     }
 
@@ -36,7 +36,7 @@ export function connectRecorder(): AppThunk<() => void> {
               snapshot,
               plannedRoute,
               isRecovered,
-              track: extendLiveTrack(EMPTY_LIVE_TRACK, points),
+              track: createLiveTrack(points),
               routeProgress: followPoints(points),
             }),
           );
