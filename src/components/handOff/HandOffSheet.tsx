@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Sheet } from 'components/feedback/Sheet';
-import { Banner } from 'components/ui/Banner';
 import { Button } from 'components/ui/Button';
+import { Card } from 'components/ui/Card';
 import { SegmentedChoice } from 'components/ui/SegmentedChoice';
 import type { Route } from 'domain/routes/route';
 import { useHandOffSheet } from 'hooks/handOff/useHandOffSheet';
+import { spacing } from 'theme';
 
 import { LegCard } from './LegCard';
 import { LegPlan } from './LegPlan';
@@ -24,30 +26,23 @@ export function HandOffSheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const model = useHandOffSheet(route, fromDistanceM);
-  const { apps, app, legs, line, hasFailed, selectApp, openStart } = model;
-  const appName = t(`handOff.apps.${app.id}`);
+  const { apps, app, legs, line, appName, selectApp, openStart } = model;
 
   return (
     <Sheet title={t('handOff.title')} onDismiss={onDismiss}>
-      <SegmentedChoice
-        label={t('handOff.appChoice')}
-        options={apps.map(({ id }) => ({
-          value: id,
-          label: t(`handOff.apps.${id}`),
-        }))}
-        value={app.id}
-        onChange={selectApp}
-      />
-      {hasFailed && (
-        <Banner
-          tone='error'
-          icon='alert-circle-outline'
-          title={t('handOff.failedTitle', { app: appName })}
-          message={t('handOff.failedMessage')}
+      <Card style={styles.appChoice}>
+        <SegmentedChoice
+          label={t('handOff.appChoice')}
+          options={apps.map(({ id }) => ({
+            value: id,
+            label: t(`handOff.apps.${id}`),
+          }))}
+          value={app.id}
+          onChange={selectApp}
         />
-      )}
+      </Card>
       {legs.length > 0 ? (
-        <LegPlan route={route} appName={appName} model={model} />
+        <LegPlan route={route} model={model} />
       ) : (
         <>
           <LegCard
@@ -69,3 +64,5 @@ export function HandOffSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ appChoice: { padding: spacing.xs } });

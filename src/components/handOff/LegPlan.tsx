@@ -17,14 +17,21 @@ import { LegCard } from './LegCard';
 
 interface Props {
   route: Route;
-  appName: string;
   model: HandOffSheetModel;
 }
 
-export function LegPlan({ route, appName, model }: Props): ReactElement {
+export function LegPlan({ route, model }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useUnitFormatter();
-  const { line, legs, nextLegIndex, openedLegIndexes, openLeg } = model;
+  const {
+    line,
+    legs,
+    nextLegIndex,
+    openedLegIndexes,
+    openLeg,
+    openStart,
+    appName,
+  } = model;
   const nextLeg = legs[nextLegIndex];
   const legCount = legs[legs.length - 1].number;
   const isUnderWay = legs[0].startM > 0;
@@ -68,6 +75,13 @@ export function LegPlan({ route, appName, model }: Props): ReactElement {
         )}
         onPress={() => openLeg(nextLegIndex)}
       />
+      {route.finish === null && nextLeg.startM === 0 && (
+        <Button
+          variant='text'
+          label={t('handOff.openStartFirst')}
+          onPress={openStart}
+        />
+      )}
       <AppText variant='caption' color='textSecondary'>
         {notes.filter(Boolean).join(' ')}
       </AppText>

@@ -10,6 +10,8 @@ import { colors, radius } from 'theme';
 
 const SIZE = 104;
 const EDGE_COUNT = 150;
+/** The dots would hide a leg that is a smaller share of the route. */
+const MIN_SHARE_WITH_STOPS = 0.2;
 
 interface Props {
   line: MeasuredLine;
@@ -35,6 +37,10 @@ export function LegThumbnail({ line, leg }: Props): ReactElement {
     SIZE,
   );
   const start = projectPoint(getPositionAt(line, leg?.startM ?? 0));
+  const visibleStops =
+    leg && leg.endM - leg.startM >= line.lengthM * MIN_SHARE_WITH_STOPS
+      ? leg.stops
+      : [];
   return (
     <View aria-hidden style={styles.frame}>
       <Svg width={SIZE} height={SIZE}>
@@ -52,7 +58,7 @@ export function LegThumbnail({ line, leg }: Props): ReactElement {
             />
           )}
         </G>
-        {leg?.stops
+        {visibleStops
           .map(({ position }) => projectPoint(position))
           .map(({ x, y }, index) => (
             <Circle key={index} cx={x} cy={y} r={2} fill={colors.textPrimary} />
@@ -60,7 +66,7 @@ export function LegThumbnail({ line, leg }: Props): ReactElement {
         <Circle
           cx={start.x}
           cy={start.y}
-          r={4.5}
+          r={4}
           fill={colors.success}
           stroke={colors.background}
           strokeWidth={1.5}

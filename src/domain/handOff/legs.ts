@@ -1,4 +1,3 @@
-import type { Coordinate } from 'domain/geometry/coordinate';
 import { measureSegments } from 'domain/geometry/lineMeasure';
 import { decodePath } from 'domain/geometry/polyline';
 import type { Route } from 'domain/routes/route';
@@ -23,13 +22,11 @@ export interface Leg {
   /** Along the route's line. A leg starts where the previous one ended. */
   startM: number;
   endM: number;
-  /** The waypoints, then the destination. The first leg's first waypoint is the start of the route. */
+  /** The waypoints, then the destination. */
   stops: Stop[];
 }
 
-type HandOffPath = Pick<Route, 'polyline' | 'gapIndexes'> & {
-  via: readonly Coordinate[];
-};
+type HandOffPath = Pick<Route, 'polyline' | 'gapIndexes' | 'via' | 'finish'>;
 
 /** The fewest legs that hold `stops`, with the stops shared evenly. */
 function splitIntoLegs(stops: readonly Stop[], maxStopsPerLeg: number): Leg[] {
@@ -39,14 +36,18 @@ function splitIntoLegs(stops: readonly Stop[], maxStopsPerLeg: number): Leg[] {
     const endIndex = Math.ceil((stops.length * (legIndex + 1)) / legCount);
     return {
       number: legIndex + 1,
-      startM: stops[Math.max(0, startIndex - 1)].distanceM,
+      startM: legIndex === 0 ? 0 : stops[startIndex - 1].distanceM,
       endM: stops[endIndex - 1].distanceM,
       stops: stops.slice(startIndex, endIndex),
     };
   });
 }
 
-/** @param maxStopsPerLeg The navigation app's waypoint limit, plus one for the destination. */
+/**
+ * An A-to-B route has its start as the first stop, since the driver may be elsewhere. A loop is
+ * usually begun at its start and ends there anyway, so it spends that stop on the road.
+ * @param maxStopsPerLeg The navigation app's waypoint limit, plus one for the destination.
+ */
 export function planLegs(route: HandOffPath, maxStopsPerLeg: number): Leg[] {
   const line = measureSegments(decodePath(route));
   const requiredStops = findRequiredStops(line, route.gapIndexes, route.via);
@@ -59,12 +60,13 @@ export function planLegs(route: HandOffPath, maxStopsPerLeg: number): Leg[] {
     ),
     Math.ceil(requiredStops.length / (MAX_REQUIRED_SHARE * maxStopsPerLeg)),
   );
+  const omittedStopCount = route.finish === null ? 1 : 0;
   const stops = selectStops(
     candidates,
     createShortcutRisk(line, candidates),
-    maxLegCount * maxStopsPerLeg,
+    maxLegCount * maxStopsPerLeg + omittedStopCount,
   );
-  return splitIntoLegs(stops, maxStopsPerLeg);
+  return splitIntoLegs(stops.slice(omittedStopCount), maxStopsPerLeg);
 }
 
 /** What is left of `legs` for a driver `fromDistanceM` along the route. Legs keep their numbers, and the finish always remains. */

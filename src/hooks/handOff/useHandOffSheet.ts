@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { showToast } from 'components/feedback/toasts';
 import type { Coordinate } from 'domain/geometry/coordinate';
 import {
   measureSegments,
@@ -24,11 +26,11 @@ interface AppSelection {
   nextLegIndex: number;
   /** In the order of opening. */
   openedLegIndexes: number[];
-  hasFailed: boolean;
 }
 
 export interface HandOffSheetModel extends AppSelection {
   apps: NavigationApp[];
+  appName: string;
   line: MeasuredLine;
   selectApp(appId: NavigationApp['id']): void;
   openLeg(legIndex: number): void;
@@ -44,7 +46,7 @@ function createSelection(
     app.maxStopCount > 1
       ? getRemainingLegs(planLegs(route, app.maxStopCount), fromDistanceM)
       : [];
-  return { app, legs, nextLegIndex: 0, openedLegIndexes: [], hasFailed: false };
+  return { app, legs, nextLegIndex: 0, openedLegIndexes: [] };
 }
 
 function advanceToNextLeg(selection: AppSelection): AppSelection {
@@ -60,6 +62,7 @@ export function useHandOffSheet(
   route: Route,
   fromDistanceM: number,
 ): HandOffSheetModel {
+  const { t } = useTranslation();
   const { links, system } = useServices();
   const apps = listNavigationApps(
     Platform.OS === 'ios' ? Platform.Version : null,
@@ -68,6 +71,7 @@ export function useHandOffSheet(
   const [selection, setSelection] = useState(() =>
     createSelection(apps[0], route, fromDistanceM),
   );
+  const appName = t(`handOff.apps.${selection.app.id}`);
 
   // Advancing as soon as a leg opens would let a double tap open the next one.
   useEffect(
@@ -79,9 +83,12 @@ export function useHandOffSheet(
     (positions: Coordinate[], openedLegIndexes: number[]) => {
       system.playHaptic();
       return links.openUrl(selection.app.buildUrl(positions, route)).then(
+        () => setSelection({ ...selection, openedLegIndexes }),
         () =>
-          setSelection({ ...selection, openedLegIndexes, hasFailed: false }),
-        () => setSelection({ ...selection, hasFailed: true }),
+          showToast({
+            tone: 'error',
+            message: t('handOff.openFailed', { app: appName }),
+          }),
       );
     },
   );
@@ -89,6 +96,7 @@ export function useHandOffSheet(
   return {
     ...selection,
     apps,
+    appName,
     line,
     selectApp(appId) {
       const app = apps.find(({ id }) => id === appId);
@@ -101,6 +109,7 @@ export function useHandOffSheet(
         selection.legs[legIndex].stops.map(({ position }) => position),
         [...selection.openedLegIndexes, legIndex],
       ),
-    openStart: () => void openStops([line.vertices[0]], []),
+    openStart: () =>
+      void openStops([line.vertices[0]], selection.openedLegIndexes),
   };
 }

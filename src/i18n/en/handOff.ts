@@ -16,16 +16,15 @@ export const handOff = {
   openRoute: 'Open in {{app}}',
   openLeg: 'Open leg {{number}} in {{app}}',
   stopsNote:
-    'The stops keep {{app}} on your roads. Between them it picks its own way, so it may differ a little.',
-  legsNote:
-    '{{app}} can’t hold the whole route, so come back here at the end of each leg.',
-  gapsNote: 'This route has gaps, and {{app}} finds a way across them.',
+    'The stops hold {{app}} to your roads, but it picks its own way between them.',
+  legsNote: 'Come back here for the next leg when you arrive.',
+  gapsNote: 'It also finds a way across the gaps in this route.',
   startOnlyTitle: 'To the start only',
   startOnlyMessage:
     '{{app}} takes one destination, so it can’t follow this route. Google Maps can.',
   olderAppleMapsMessage:
     'Apple Maps needs iOS 18.4 to follow a route with stops. Google Maps can do it now.',
   openStart: 'Take me to the start',
-  failedTitle: '{{app}} could not be opened',
-  failedMessage: 'Check that it is installed, or choose another app.',
+  openStartFirst: 'Take me to the start first',
+  openFailed: '{{app}} could not be opened. Try another app.',
 } as const;

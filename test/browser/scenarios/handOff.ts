@@ -13,6 +13,7 @@ async function openNavigateSheet(app, routeFields) {
 test('hand-off in legs', async ({ app }) => {
   await openNavigateSheet(app, {
     segments: [buildRoadLine(82)],
+    finish: null,
     avoidMotorways: true,
     avoidTolls: true,
   });
