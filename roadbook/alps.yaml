@@ -13,9 +13,9 @@ roads:
       Forty-eight numbered hairpins climb from Prato to the highest road pass in
       Italy, the last of them stacked up a bare wall opposite the glaciers of
       the Ortler. The Bormio side is more open, with a second flight of bends
-      and a run of narrow tunnels in the Braulio gorge. The right-handers are so
-      tight that oncoming traffic needs your side of the road, so look up before
-      each one, and go early to miss the queues.
+      and a run of narrow tunnels in the Braulio gorge. The bends are so tight
+      that oncoming cars and buses swing across your lane to get round, so look
+      up before each one. Go early to miss the queues.
     season: >-
       Usually open from late May to the end of October, with occasional days for
       bicycles only.
@@ -162,8 +162,9 @@ roads:
       has thirty-three hairpins. Buses, walkers and parked cars crowd the
       summits by mid-morning, so drive it early or in the evening light.
     season: >-
-      Open all year when the snow allows, and closed to motor traffic on a few
-      cycling days each summer.
+      Open all year when the snow allows, apart from a few cycling days. The
+      Sella and Gardena may restrict private vehicles in summer, so check before
+      you go.
     landmarks:
       - { name: Corvara, lat: 46.5497, lng: 11.8745, elevationM: 1535, distanceKm: 0, checkedAgainst: osm }
       - { name: Passo Campolongo, lat: 46.5139, lng: 11.8724, elevationM: 1875, distanceKm: 5.7, checkedAgainst: osm }
@@ -272,9 +273,9 @@ roads:
     description: >-
       The signature stage of the Monte Carlo Rally climbs from Sospel through
       the Piaon gorge on hairpins built up in stone, and reaches its summit deep
-      in fir forest. The descent to La Bollène-Vésubie is just as busy, with one
-      corner leading straight into the next. Low parapets, blind rock faces and
-      fallen stones leave no room to cut a bend.
+      in fir forest. The descent to La Bollène-Vésubie gives no rest either,
+      with one corner leading straight into the next. Low parapets, blind rock
+      faces and fallen stones leave no room to cut a bend.
     season: >-
       Open all year, with snow near the top in winter and rally closures in
       January.

@@ -16,7 +16,9 @@ roads:
       rainforest before returning to the sea at the Twelve Apostles. Heading
       west keeps you on the ocean side. Leave early to stay ahead of the
       coaches, and watch for visitors who have forgotten to drive on the left.
-    season: Open all year and very busy from Christmas to the end of January.
+    season: >-
+      Open all year, barring bushfires and landslips, and very busy from
+      Christmas to the end of January.
     landmarks:
       - { name: Torquay, lat: -38.3374, lng: 144.317, elevationM: 15, distanceKm: 0, checkedAgainst: osm }
       - { name: Anglesea, lat: -38.4052, lng: 144.1889, elevationM: 9, distanceKm: 15.5, checkedAgainst: osm }
@@ -25,12 +27,15 @@ roads:
       - { name: Lorne, lat: -38.541, lng: 143.9753, elevationM: 10, distanceKm: 45, checkedAgainst: osm }
       - { name: Wye River, lat: -38.6332, lng: 143.8921, elevationM: 10, distanceKm: 62, checkedAgainst: osm }
       - { name: Kennett River, lat: -38.6677, lng: 143.8616, elevationM: 8, distanceKm: 67, checkedAgainst: osm }
-      - { name: Cape Patton, lat: -38.6905, lng: 143.829, elevationM: 85, distanceKm: 72.5, checkedAgainst: none }
+      - { name: Cape Patton, lat: -38.6918, lng: 143.8334, elevationM: 70, distanceKm: 72, checkedAgainst: osm }
       - { name: Skenes Creek, lat: -38.7242, lng: 143.7114, elevationM: 8, distanceKm: 85, checkedAgainst: osm }
       - { name: Apollo Bay, lat: -38.753, lng: 143.669, elevationM: 5, distanceKm: 90.5, checkedAgainst: osm }
-      - { name: Cape Otway turning, lat: -38.7826, lng: 143.5367, elevationM: 180, distanceKm: 110, checkedAgainst: osm }
+      - { name: Otway ridge, lat: -38.7386, lng: 143.5743, elevationM: 325, distanceKm: 103.6, checkedAgainst: osm }
+      - { name: Cape Otway turning, lat: -38.7826, lng: 143.5367, elevationM: 200, distanceKm: 110, checkedAgainst: osm }
       - { name: Glenaire, lat: -38.7804, lng: 143.431, elevationM: 30, distanceKm: 123, checkedAgainst: osm }
-      - { name: Lavers Hill, lat: -38.6805, lng: 143.3912, elevationM: 455, distanceKm: 138, checkedAgainst: osm }
+      - { name: Lavers Hill, lat: -38.6805, lng: 143.3912, elevationM: 465, distanceKm: 138, checkedAgainst: osm }
+      - { name: Moonlight Head turning, lat: -38.7475, lng: 143.2619, elevationM: 180, distanceKm: 154.2, checkedAgainst: osm }
+      - { name: Lower Gellibrand, lat: -38.7272, lng: 143.2499, elevationM: 25, distanceKm: 157.5, checkedAgainst: osm }
       - { name: Princetown, lat: -38.691, lng: 143.1557, elevationM: 10, distanceKm: 171, checkedAgainst: osm }
       - { name: Twelve Apostles, lat: -38.6625, lng: 143.1045, elevationM: 50, distanceKm: 177, checkedAgainst: none }
       - { name: Port Campbell, lat: -38.6191, lng: 142.9962, elevationM: 16, distanceKm: 188, checkedAgainst: osm }
@@ -60,7 +65,7 @@ roads:
       - { name: Knobs Flat, lat: -44.976, lng: 168.0166, elevationM: 370, distanceKm: 64.2, checkedAgainst: published }
       - { name: Cascade Creek, lat: -44.8947, lng: 168.0839, elevationM: 480, distanceKm: 76.1, checkedAgainst: published }
       - { name: The Divide, lat: -44.8248, lng: 168.1172, elevationM: 532, distanceKm: 84.7, checkedAgainst: published }
-      - { name: Hollyford turning, lat: -44.8137, lng: 168.0918, elevationM: 400, distanceKm: 88.2, checkedAgainst: published }
+      - { name: Hollyford turning, lat: -44.8137, lng: 168.0918, elevationM: 375, distanceKm: 88.2, checkedAgainst: published }
       - { name: Monkey Creek, lat: -44.8009, lng: 168.022, elevationM: 640, distanceKm: 94.6, checkedAgainst: published }
       - { name: Homer Tunnel, lat: -44.7649, lng: 167.9898, elevationM: 930, distanceKm: 100, checkedAgainst: published }
       - { name: The Chasm, lat: -44.7223, lng: 167.9501, elevationM: 240, distanceKm: 108.3, checkedAgainst: published }
@@ -84,7 +89,7 @@ roads:
     landmarks:
       - { name: Arrow Junction, lat: -44.9808, lng: 168.8544, elevationM: 390, distanceKm: 0, checkedAgainst: osm }
       - { name: Top of the zigzag, lat: -44.9742, lng: 168.8643, elevationM: 590, distanceKm: 2.4, checkedAgainst: osm }
-      - { name: Crown Terrace, lat: -44.9779, lng: 168.8946, elevationM: 680, distanceKm: 5.2, checkedAgainst: osm }
+      - { name: Crown Terrace, lat: -44.9779, lng: 168.8946, elevationM: 720, distanceKm: 5.2, checkedAgainst: osm }
       - { name: Crown Range Summit, lat: -44.9918, lng: 168.9379, elevationM: 1076, distanceKm: 9.9, checkedAgainst: osm }
       - { name: Upper Cardrona Valley, lat: -44.9585, lng: 168.9572, elevationM: 790, distanceKm: 14.3, checkedAgainst: osm }
       - { name: Cardrona, lat: -44.881, lng: 169.0037, elevationM: 570, distanceKm: 24, checkedAgainst: osm }
@@ -136,14 +141,17 @@ roads:
     landmarks:
       - { name: Ban Nong Khong, lat: 19.0771, lng: 98.9243, elevationM: 340, distanceKm: 0, checkedAgainst: osm }
       - { name: Ban Sop Poeng, lat: 19.1053, lng: 98.8342, elevationM: 390, distanceKm: 12.6, checkedAgainst: osm }
-      - { name: Ban Pa Pae, lat: 19.1217, lng: 98.7099, elevationM: 810, distanceKm: 30.5, checkedAgainst: osm }
-      - { name: Ban Mae Lao, lat: 19.2048, lng: 98.6707, elevationM: 790, distanceKm: 43.9, checkedAgainst: osm }
-      - { name: Kong Ngam Viewpoint, lat: 19.2237, lng: 98.6734, elevationM: 980, distanceKm: 48.6, checkedAgainst: osm }
-      - { name: Rak Jang Viewpoint, lat: 19.2512, lng: 98.6382, elevationM: 1210, distanceKm: 57.5, checkedAgainst: osm }
-      - { name: Huai Nam Dang turning, lat: 19.2756, lng: 98.5994, elevationM: 1330, distanceKm: 65.5, checkedAgainst: osm }
+      - { name: Ban Pa Pae, lat: 19.1217, lng: 98.7099, elevationM: 840, distanceKm: 30.5, checkedAgainst: osm }
+      - { name: Ban Mae Lao, lat: 19.2048, lng: 98.6707, elevationM: 705, distanceKm: 43.9, checkedAgainst: osm }
+      - { name: Kong Ngam Viewpoint, lat: 19.2237, lng: 98.6734, elevationM: 930, distanceKm: 48.6, checkedAgainst: osm }
+      - { name: Rak Jang Viewpoint, lat: 19.2512, lng: 98.6382, elevationM: 1165, distanceKm: 57.5, checkedAgainst: osm }
+      - { name: Ridge summit, lat: 19.2783, lng: 98.6048, elevationM: 1405, distanceKm: 64.7, checkedAgainst: osm }
+      - { name: Huai Nam Dang turning, lat: 19.2756, lng: 98.5994, elevationM: 1365, distanceKm: 65.5, checkedAgainst: osm }
+      - { name: Top of the Pai hairpins, lat: 19.2695, lng: 98.5264, elevationM: 1075, distanceKm: 75.7, checkedAgainst: osm }
+      - { name: Foot of the Pai hairpins, lat: 19.2773, lng: 98.4969, elevationM: 620, distanceKm: 80.7, checkedAgainst: osm }
       - { name: Pai Memorial Bridge, lat: 19.2979, lng: 98.4649, elevationM: 490, distanceKm: 85.7, checkedAgainst: osm }
       - { name: Pai Canyon, lat: 19.3056, lng: 98.4535, elevationM: 540, distanceKm: 87.4, checkedAgainst: osm }
-      - { name: Pai, lat: 19.3495, lng: 98.4306, elevationM: 510, distanceKm: 94.2, checkedAgainst: osm }
+      - { name: Pai, lat: 19.3495, lng: 98.4306, elevationM: 540, distanceKm: 94.2, checkedAgainst: osm }
 
   - id: hai-van-pass
     name: Hải Vân Pass
@@ -186,6 +194,8 @@ roads:
       whatever the weather below.
     season: >-
       Open all year, with night closures and chain controls in winter snow.
+      Check for restrictions before going on down to Taroko, which the 2024
+      earthquake badly damaged.
     landmarks:
       - { name: Puli, lat: 23.974, lng: 120.979, elevationM: 470, distanceKm: 0, checkedAgainst: none }
       - { name: Shizitou, lat: 23.9967, lng: 121.0389, elevationM: 588, distanceKm: 7.5, checkedAgainst: geonames }
@@ -211,9 +221,11 @@ roads:
       the old Tōkaidō, the shoguns’ highway, which drops through cedar forest in
       the tightly stacked hairpins of the Nanamagari. Buses need both lanes in
       the bends, and weekend traffic crawls through Yumoto, so go early on a
-      weekday. Some motorcycles are barred from the old road at weekends; read
-      the signs at each end.
-    season: Open all year, with snow and ice possible from December to March.
+      weekday.
+    season: >-
+      Snow and ice are possible from December to March. From April to November,
+      motorcycles under 550 cc are barred from part of the old road on weekends
+      and holidays, 08:00 to 15:00.
     landmarks:
       - { name: Yumoto, lat: 35.2329, lng: 139.1034, elevationM: 99, distanceKm: 0, checkedAgainst: osm }
       - { name: Tōnosawa, lat: 35.2331, lng: 139.0935, elevationM: 134, distanceKm: 1.1, checkedAgainst: osm }
@@ -243,7 +255,9 @@ roads:
       and it is lit at night. Lorries and coaches have to shunt in the tightest
       turns, so hang back and let them finish. Mornings are the best chance of a
       view before the cloud rolls in.
-    season: Open all year; ice can form near the top from June to August.
+    season: >-
+      Open all year, but landslides can close it after heavy rain, and ice forms
+      near the top from June to August.
     landmarks:
       - { name: Lauro Müller, lat: -28.3928, lng: -49.3967, elevationM: 218, distanceKm: 0, checkedAgainst: geonames }
       - { name: Guatá, lat: -28.3858, lng: -49.4545, elevationM: 356, distanceKm: 6.5, checkedAgainst: none }
@@ -267,7 +281,9 @@ roads:
       barriers to spoil the view. This is the main freight route to Argentina,
       so expect slow lorries, spilt diesel and broken concrete. The drive ends
       at Portillo and the Laguna del Inca, short of the border tunnel.
-    season: Best from November to April; winter snow can close it for days.
+    season: >-
+      Best from November to April. In winter carry chains; snow can close it for
+      days.
     landmarks:
       - { name: Guardia Vieja, lat: -32.9029, lng: -70.2689, elevationM: 1609, distanceKm: 0, checkedAgainst: osm }
       - { name: Alto de la Posada, lat: -32.8855, lng: -70.2148, elevationM: 1829, distanceKm: 6, checkedAgainst: geonames }

@@ -12,19 +12,19 @@ roads:
     description: >-
       Built by the army in the early 1970s, the DN7C climbs out of the
       Transylvanian forest into a glacial valley, where its loops lie spread out
-      below Bâlea Lake like a race circuit. A long, dark tunnel leads to the
-      south side and a rougher, endlessly winding run beside Lake Vidraru. Brown
-      bears beg at the roadside there: keep moving, keep the windows shut and
-      never feed them.
+      below Bâlea Lake. A long, dark tunnel leads to the south side and a
+      rougher, endlessly winding run beside Lake Vidraru. Brown bears beg at the
+      roadside there and have attacked people who came close. Never feed one or
+      stop beside it, least of all on a motorcycle.
     season: >-
-      The section from Bâlea Waterfall to Piscu Negru is usually open from July
-      to October.
+      The section from Bâlea Waterfall to Piscu Negru is usually open from June
+      or July to late October, and may be closed overnight.
     landmarks:
       - { name: Cârțișoara, lat: 45.7272, lng: 24.5744, elevationM: 492, distanceKm: 0, checkedAgainst: published }
       - { name: Valea Bâlii, lat: 45.6676, lng: 24.5773, elevationM: 655, distanceKm: 7, checkedAgainst: published }
       - { name: Bâlea Waterfall, lat: 45.637, lng: 24.6067, elevationM: 1234, distanceKm: 17, checkedAgainst: published }
       - { name: Bâlea hairpins, lat: 45.6114, lng: 24.6151, elevationM: 1740, distanceKm: 25.5, checkedAgainst: published }
-      - { name: Bâlea Lake, lat: 45.6032, lng: 24.6142, elevationM: 2034, distanceKm: 30, checkedAgainst: published }
+      - { name: Bâlea Lake, lat: 45.6032, lng: 24.6142, elevationM: 2042, distanceKm: 30, checkedAgainst: published }
       - { name: Bâlea Tunnel south portal, lat: 45.5952, lng: 24.6189, elevationM: 2025, distanceKm: 31.1, checkedAgainst: osm }
       - { name: Capra Waterfall, lat: 45.5848, lng: 24.6409, elevationM: 1690, distanceKm: 35.5, checkedAgainst: osm }
       - { name: Piscu Negru, lat: 45.5576, lng: 24.6025, elevationM: 1200, distanceKm: 42.9, checkedAgainst: osm }
@@ -56,7 +56,7 @@ roads:
       - { name: Foot of Trollstigen, lat: 62.4596, lng: 7.6768, elevationM: 330, distanceKm: 15.5, checkedAgainst: osm }
       - { name: Stigfossen Bridge, lat: 62.4593, lng: 7.6709, elevationM: 525, distanceKm: 17.7, checkedAgainst: osm }
       - { name: Trollstigen viewpoint, lat: 62.455, lng: 7.6663, elevationM: 700, distanceKm: 19.8, checkedAgainst: osm }
-      - { name: Alnesreset, lat: 62.4248, lng: 7.6573, elevationM: 850, distanceKm: 23.6, checkedAgainst: osm }
+      - { name: Alnesreset, lat: 62.4315, lng: 7.657, elevationM: 850, distanceKm: 22.9, checkedAgainst: none }
       - { name: Gudbrandsjuvet, lat: 62.3306, lng: 7.4691, elevationM: 230, distanceKm: 40.3, checkedAgainst: osm }
       - { name: Valldal, lat: 62.298, lng: 7.2626, elevationM: 5, distanceKm: 55, checkedAgainst: osm }
 
@@ -100,12 +100,13 @@ roads:
       blind corners, scooters pass on both sides, and the quiet part begins
       after Maiori.
     season: >-
-      On busy days from Easter to October, visitors’ cars are admitted by odd or
-      even number plate.
+      On busy days from Easter to October, visitors’ cars are limited by odd or
+      even number plate from 10:00 to 18:00; motorcycles are exempt. Motorhomes
+      and caravans are banned by day all year.
     landmarks:
       - { name: Meta, lat: 40.6411, lng: 14.4186, elevationM: 111, distanceKm: 0, checkedAgainst: osm }
       - { name: Colli di San Pietro, lat: 40.6175, lng: 14.4277, elevationM: 305, distanceKm: 4.8, checkedAgainst: osm }
-      - { name: Positano, lat: 40.6301, lng: 14.4774, elevationM: 190, distanceKm: 12.6, checkedAgainst: osm }
+      - { name: Positano, lat: 40.6301, lng: 14.4774, elevationM: 245, distanceKm: 12.6, checkedAgainst: osm }
       - { name: Praiano, lat: 40.6081, lng: 14.5296, elevationM: 110, distanceKm: 20.6, checkedAgainst: osm }
       - { name: Fiordo di Furore, lat: 40.6141, lng: 14.5544, elevationM: 30, distanceKm: 23.7, checkedAgainst: geonames }
       - { name: Conca dei Marini, lat: 40.614, lng: 14.5736, elevationM: 50, distanceKm: 26, checkedAgainst: osm }
@@ -126,9 +127,9 @@ roads:
     description: >-
       The Schwarzwaldhochstrasse twists up from Baden-Baden and then follows the
       ridge in broad, smooth sweeps, with gaps in the firs looking across the
-      Rhine to the Vosges. It is Germany’s oldest tourist road and a weekend
-      fixture for motorcyclists. Speed limits change often and are checked, and
-      day trippers cross without looking at the Mummelsee.
+      Rhine to the Vosges. It is one of Germany’s oldest tourist roads and a
+      weekend fixture for motorcyclists. Speed limits change often and are
+      checked, and day trippers cross without looking at the Mummelsee.
     season: >-
       Open all year, with fog and snow on the ridge in winter.
     landmarks:
@@ -183,8 +184,8 @@ roads:
       Hermida gorge, emerges at Potes and then climbs in long curves to the
       meadows of San Glorio. A second, darker gorge leads down to the reservoir
       and jagged skyline of Riaño. Rock overhangs the road in the Hermida, where
-      coaches cross the centre line and widening works cause delays, and cattle
-      roam on the pass.
+      coaches cross the centre line and stones fall after rain. Cattle roam on
+      the pass.
     season: >-
       Open all year, though snow can close the pass between December and March.
     landmarks:
@@ -197,7 +198,7 @@ roads:
       - { name: Puerto de San Glorio, lat: 43.0669, lng: -4.7659, elevationM: 1609, distanceKm: 54, checkedAgainst: osm }
       - { name: Llánaves de la Reina, lat: 43.0543, lng: -4.8003, elevationM: 1420, distanceKm: 58.3, checkedAgainst: published }
       - { name: Portilla de la Reina, lat: 43.0388, lng: -4.8519, elevationM: 1230, distanceKm: 63.6, checkedAgainst: osm }
-      - { name: Barniedo de la Reina, lat: 42.9942, lng: -4.8927, elevationM: 1140, distanceKm: 70.4, checkedAgainst: osm }
+      - { name: Barniedo de la Reina, lat: 42.9942, lng: -4.8927, elevationM: 1155, distanceKm: 70.4, checkedAgainst: osm }
       - { name: Boca de Huérgano, lat: 42.9738, lng: -4.9252, elevationM: 1112, distanceKm: 74.2, checkedAgainst: osm }
       - { name: Riaño, lat: 42.9777, lng: -5.0029, elevationM: 1126, distanceKm: 81.5, checkedAgainst: osm }
 

@@ -19,7 +19,8 @@ roads:
       barred from the upper section.
     season: Usually open throughout from late June or July to mid-October.
     tolls: >-
-      The park entrance fee applies, and summer entry may need a reservation.
+      The park entrance fee applies, plus a large per-person surcharge for
+      non-US residents. Summer entry and parking rules change from year to year.
     landmarks:
       - { name: West Glacier, lat: 48.4948, lng: -113.9817, elevationM: 975, distanceKm: 0, checkedAgainst: published }
       - { name: Lake McDonald Lodge, lat: 48.6164, lng: -113.8761, elevationM: 975, distanceKm: 17.7, checkedAgainst: published }
@@ -50,14 +51,14 @@ roads:
     season: Usually open from late May to mid-October.
     landmarks:
       - { name: Red Lodge, lat: 45.1858, lng: -109.2468, elevationM: 1697, distanceKm: 0, checkedAgainst: geonames }
-      - { name: Lake Fork turning, lat: 45.0819, lng: -109.3755, elevationM: 2100, distanceKm: 16.5, checkedAgainst: osm }
+      - { name: Lake Fork turning, lat: 45.0819, lng: -109.3755, elevationM: 2050, distanceKm: 16.5, checkedAgainst: osm }
       - { name: First switchback, lat: 45.0233, lng: -109.4288, elevationM: 2641, distanceKm: 28.6, checkedAgainst: osm }
       - { name: Rock Creek Vista, lat: 45.0429, lng: -109.4071, elevationM: 2801, distanceKm: 32, checkedAgainst: osm }
       - { name: Wyoming state line, lat: 45.0046, lng: -109.411, elevationM: 3120, distanceKm: 38.7, checkedAgainst: osm }
       - { name: Beartooth Pass, lat: 44.969, lng: -109.4713, elevationM: 3337, distanceKm: 48.5, checkedAgainst: osm }
       - { name: Top of the World, lat: 44.9422, lng: -109.5599, elevationM: 2865, distanceKm: 61, checkedAgainst: osm }
       - { name: Beartooth Lake, lat: 44.9418, lng: -109.5961, elevationM: 2720, distanceKm: 64.5, checkedAgainst: osm }
-      - { name: Chief Joseph Highway junction, lat: 44.93, lng: -109.7261, elevationM: 2130, distanceKm: 80, checkedAgainst: osm }
+      - { name: Chief Joseph Highway junction, lat: 44.93, lng: -109.7261, elevationM: 2180, distanceKm: 80, checkedAgainst: osm }
       - { name: Pilot and Index Overlook, lat: 44.9583, lng: -109.8103, elevationM: 2125, distanceKm: 88, checkedAgainst: osm }
       - { name: Colter Pass, lat: 45.0265, lng: -109.9003, elevationM: 2450, distanceKm: 99.7, checkedAgainst: osm }
       - { name: Cooke City, lat: 45.0194, lng: -109.9347, elevationM: 2310, distanceKm: 103, checkedAgainst: none }
@@ -104,7 +105,8 @@ roads:
       There is no fuel between Estes Park and Grand Lake.
     season: Usually open from late May to mid-October.
     tolls: >-
-      The park entrance fee applies, with timed-entry reservations in summer.
+      The park entrance fee applies, plus a large per-person surcharge for
+      non-US residents. Summer entry may need a timed reservation.
     landmarks:
       - { name: Estes Park, lat: 40.3803, lng: -105.5224, elevationM: 2307, distanceKm: 0, checkedAgainst: osm }
       - { name: Horseshoe Park, lat: 40.4047, lng: -105.6188, elevationM: 2607, distanceKm: 10, checkedAgainst: osm }
@@ -142,11 +144,14 @@ roads:
       - { name: Hurricane Point, lat: 36.3575, lng: -121.9028, elevationM: 171, distanceKm: 23.1, checkedAgainst: osm }
       - { name: Point Sur, lat: 36.3097, lng: -121.8861, elevationM: 28, distanceKm: 29.8, checkedAgainst: osm }
       - { name: Big Sur Village, lat: 36.2702, lng: -121.8075, elevationM: 50, distanceKm: 38.3, checkedAgainst: geonames }
+      - { name: Pfeiffer Big Sur State Park, lat: 36.2528, lng: -121.7873, elevationM: 70, distanceKm: 41.3, checkedAgainst: osm }
+      - { name: Posts, lat: 36.2286, lng: -121.7639, elevationM: 285, distanceKm: 45.2, checkedAgainst: none }
       - { name: Nepenthe, lat: 36.2222, lng: -121.759, elevationM: 240, distanceKm: 46.3, checkedAgainst: none }
       - { name: Julia Pfeiffer Burns State Park, lat: 36.1589, lng: -121.6706, elevationM: 70, distanceKm: 59.2, checkedAgainst: osm }
-      - { name: Gamboa Point, lat: 36.0496, lng: -121.5898, elevationM: 90, distanceKm: 74.5, checkedAgainst: osm }
+      - { name: Gamboa Point, lat: 36.0496, lng: -121.5898, elevationM: 55, distanceKm: 74.5, checkedAgainst: osm }
       - { name: Limekiln, lat: 36.0086, lng: -121.5182, elevationM: 35, distanceKm: 83, checkedAgainst: osm }
-      - { name: Willow Creek, lat: 35.8856, lng: -121.4587, elevationM: 60, distanceKm: 99, checkedAgainst: osm }
+      - { name: Willow Creek, lat: 35.8856, lng: -121.4587, elevationM: 85, distanceKm: 99, checkedAgainst: osm }
+      - { name: Soda Springs, lat: 35.8217, lng: -121.3744, elevationM: 230, distanceKm: 112, checkedAgainst: osm }
       - { name: Ragged Point, lat: 35.7808, lng: -121.3296, elevationM: 110, distanceKm: 119, checkedAgainst: osm }
       - { name: Piedras Blancas, lat: 35.6702, lng: -121.2783, elevationM: 15, distanceKm: 133.5, checkedAgainst: osm }
       - { name: San Simeon, lat: 35.6439, lng: -121.1854, elevationM: 15, distanceKm: 143, checkedAgainst: osm }
@@ -202,23 +207,23 @@ roads:
       - { name: Upper bends, lat: 35.4875, lng: -83.9321, elevationM: 532, distanceKm: 4.7, checkedAgainst: osm }
       - { name: Parson Branch Road, lat: 35.4965, lng: -83.9338, elevationM: 440, distanceKm: 6.7, checkedAgainst: osm }
       - { name: Ridge bends, lat: 35.506, lng: -83.9492, elevationM: 538, distanceKm: 10.7, checkedAgainst: osm }
-      - { name: Calderwood Overlook, lat: 35.5038, lng: -83.9763, elevationM: 480, distanceKm: 15.2, checkedAgainst: osm }
+      - { name: Calderwood Overlook, lat: 35.5038, lng: -83.9763, elevationM: 450, distanceKm: 15.2, checkedAgainst: osm }
       - { name: Tabcat Creek Bridge, lat: 35.5244, lng: -83.9932, elevationM: 270, distanceKm: 19.2, checkedAgainst: osm }
 
   - id: blue-ridge-parkway
-    name: Blue Ridge Parkway
+    name: 'Blue Ridge Parkway: Asheville to Cherokee'
     region: North Carolina, USA
     lengthKm: 120
     tags: [flowing, forest, openViews]
     freeInPack: false
     cyclistBusy: true
     description: >-
-      This is the Parkway’s highest and finest stretch, from Asheville over
-      Mount Pisgah and the Balsams to its end near Cherokee. It was laid out
-      purely for pleasure, with no lorries, no traffic lights and an overlook
-      every few minutes. Many curves tighten as they go, and the tunnels are
-      unlit and may hide a cyclist, so switch your lights on and respect the low
-      limit. Fill up first, as there is no fuel on the road.
+      The Parkway’s highest stretch runs from Asheville over Mount Pisgah and
+      the Balsams to its end near Cherokee. It was laid out purely for pleasure,
+      with no lorries, no traffic lights and an overlook every few minutes. Many
+      curves tighten as they go, and the tunnels are unlit and may hide a
+      cyclist, so switch your lights on and respect the low limit. Fill up
+      first, as there is no fuel on the road.
     season: >-
       Usually open from April to November; ice and storm repairs close sections.
     landmarks:
@@ -233,7 +238,7 @@ roads:
       - { name: Steestachee Bald Overlook, lat: 35.4252, lng: -83.0359, elevationM: 1457, distanceKm: 72.6, checkedAgainst: osm }
       - { name: Balsam Gap, lat: 35.4339, lng: -83.0778, elevationM: 1011, distanceKm: 79.3, checkedAgainst: published }
       - { name: Waterrock Knob turning, lat: 35.4578, lng: -83.1408, elevationM: 1743, distanceKm: 92.4, checkedAgainst: osm }
-      - { name: Soco Gap Overlook, lat: 35.4944, lng: -83.1555, elevationM: 1393, distanceKm: 99.3, checkedAgainst: osm }
+      - { name: Soco Gap Overlook, lat: 35.4944, lng: -83.1555, elevationM: 1340, distanceKm: 99.3, checkedAgainst: osm }
       - { name: Lickstone Overlook, lat: 35.5096, lng: -83.1888, elevationM: 1570, distanceKm: 104.8, checkedAgainst: osm }
       - { name: Big Witch Overlook, lat: 35.525, lng: -83.2224, elevationM: 1268, distanceKm: 109.6, checkedAgainst: osm }
       - { name: Oconaluftee River Overlook, lat: 35.5131, lng: -83.294, elevationM: 670, distanceKm: 120, checkedAgainst: osm }
@@ -257,17 +262,17 @@ roads:
       chains are required.
     tolls: A national park pass is required.
     landmarks:
-      - { name: Lake Louise junction, lat: 51.4438, lng: -116.2034, elevationM: 1600, distanceKm: 0, checkedAgainst: published }
+      - { name: Lake Louise junction, lat: 51.4438, lng: -116.2034, elevationM: 1570, distanceKm: 0, checkedAgainst: published }
       - { name: Hector Lake Viewpoint, lat: 51.5874, lng: -116.3096, elevationM: 1830, distanceKm: 18.5, checkedAgainst: published }
       - { name: Crowfoot Glacier Viewpoint, lat: 51.6633, lng: -116.4385, elevationM: 1950, distanceKm: 32.8, checkedAgainst: published }
       - { name: Bow Summit, lat: 51.7205, lng: -116.4951, elevationM: 2069, distanceKm: 40.5, checkedAgainst: published }
       - { name: Waterfowl Lakes, lat: 51.8498, lng: -116.6283, elevationM: 1680, distanceKm: 58.1, checkedAgainst: published }
       - { name: Saskatchewan River Crossing, lat: 51.9729, lng: -116.7455, elevationM: 1440, distanceKm: 76.6, checkedAgainst: published }
-      - { name: Weeping Wall, lat: 52.1546, lng: -117.0095, elevationM: 1580, distanceKm: 105.3, checkedAgainst: published }
-      - { name: Bridal Veil Falls Viewpoint, lat: 52.1805, lng: -117.0575, elevationM: 1890, distanceKm: 112.8, checkedAgainst: published }
+      - { name: Weeping Wall, lat: 52.1546, lng: -117.0095, elevationM: 1540, distanceKm: 105.3, checkedAgainst: published }
+      - { name: Bridal Veil Falls Viewpoint, lat: 52.1805, lng: -117.0575, elevationM: 1810, distanceKm: 112.8, checkedAgainst: published }
       - { name: Sunwapta Pass, lat: 52.2139, lng: -117.1596, elevationM: 2035, distanceKm: 121.7, checkedAgainst: published }
       - { name: Columbia Icefield, lat: 52.2197, lng: -117.2252, elevationM: 1970, distanceKm: 126.5, checkedAgainst: published }
-      - { name: Stutfield Glacier Viewpoint, lat: 52.2742, lng: -117.3085, elevationM: 1750, distanceKm: 135.4, checkedAgainst: published }
+      - { name: Stutfield Glacier Viewpoint, lat: 52.2742, lng: -117.3085, elevationM: 1675, distanceKm: 135.4, checkedAgainst: published }
       - { name: Sunwapta Falls turning, lat: 52.5377, lng: -117.6417, elevationM: 1400, distanceKm: 175.5, checkedAgainst: published }
       - { name: Athabasca Falls turning, lat: 52.6656, lng: -117.8806, elevationM: 1190, distanceKm: 198.6, checkedAgainst: published }
       - { name: Jasper, lat: 52.8583, lng: -118.0794, elevationM: 1060, distanceKm: 228.7, checkedAgainst: published }
@@ -300,14 +305,18 @@ roads:
       - { name: Margaree Harbour, lat: 46.4332, lng: -61.1064, elevationM: 10, distanceKm: 63, checkedAgainst: osm }
       - { name: Chéticamp, lat: 46.6183, lng: -61.0214, elevationM: 8, distanceKm: 87, checkedAgainst: osm }
       - { name: Cap Rouge, lat: 46.7061, lng: -60.9404, elevationM: 70, distanceKm: 101, checkedAgainst: osm }
-      - { name: French Mountain, lat: 46.7397, lng: -60.8839, elevationM: 410, distanceKm: 108.5, checkedAgainst: osm }
-      - { name: Fishing Cove Look-off, lat: 46.7976, lng: -60.8466, elevationM: 370, distanceKm: 120, checkedAgainst: osm }
+      - { name: Skyline Trail, lat: 46.7397, lng: -60.8839, elevationM: 385, distanceKm: 108.5, checkedAgainst: osm }
+      - { name: French Mountain, lat: 46.7291, lng: -60.8522, elevationM: 455, distanceKm: 111.5, checkedAgainst: osm }
+      - { name: Fishing Cove Look-off, lat: 46.7976, lng: -60.8466, elevationM: 330, distanceKm: 122, checkedAgainst: osm }
       - { name: Pleasant Bay, lat: 46.823, lng: -60.7998, elevationM: 25, distanceKm: 129, checkedAgainst: osm }
-      - { name: North Mountain, lat: 46.81, lng: -60.678, elevationM: 445, distanceKm: 141, checkedAgainst: none }
-      - { name: Cape North, lat: 46.8846, lng: -60.506, elevationM: 40, distanceKm: 158, checkedAgainst: osm }
+      - { name: Lone Shieling, lat: 46.8102, lng: -60.7335, elevationM: 75, distanceKm: 135, checkedAgainst: osm }
+      - { name: North Mountain, lat: 46.809, lng: -60.688, elevationM: 445, distanceKm: 139, checkedAgainst: none }
+      - { name: Big Intervale, lat: 46.83, lng: -60.6128, elevationM: 50, distanceKm: 147, checkedAgainst: osm }
+      - { name: Cape North, lat: 46.8846, lng: -60.506, elevationM: 80, distanceKm: 158, checkedAgainst: osm }
       - { name: Neils Harbour, lat: 46.8104, lng: -60.3316, elevationM: 25, distanceKm: 177, checkedAgainst: osm }
       - { name: Ingonish Beach, lat: 46.6408, lng: -60.4039, elevationM: 15, distanceKm: 203, checkedAgainst: osm }
       - { name: Cape Smokey, lat: 46.5954, lng: -60.3856, elevationM: 270, distanceKm: 212, checkedAgainst: osm }
+      - { name: Foot of Cape Smokey, lat: 46.5774, lng: -60.3892, elevationM: 45, distanceKm: 215.3, checkedAgainst: osm }
       - { name: Indian Brook, lat: 46.3699, lng: -60.5341, elevationM: 10, distanceKm: 244, checkedAgainst: osm }
       - { name: North River Bridge, lat: 46.3067, lng: -60.6237, elevationM: 10, distanceKm: 260, checkedAgainst: osm }
       - { name: St Anns, lat: 46.2083, lng: -60.5938, elevationM: 25, distanceKm: 276, checkedAgainst: osm }

@@ -21,10 +21,10 @@ roads:
       Grand Prix racing and one-way towards Douglas during the TT.
     landmarks:
       - { name: Ramsey, lat: 54.3217, lng: -4.3864, elevationM: 8, distanceKm: 0, checkedAgainst: osm }
-      - { name: Ramsey Hairpin, lat: 54.3138, lng: -4.3839, elevationM: 55, distanceKm: 1, checkedAgainst: osm }
+      - { name: Ramsey Hairpin, lat: 54.3138, lng: -4.3839, elevationM: 45, distanceKm: 1, checkedAgainst: osm }
       - { name: Gooseneck, lat: 54.3055, lng: -4.3815, elevationM: 168, distanceKm: 2.7, checkedAgainst: osm }
-      - { name: Guthrie’s Memorial, lat: 54.2954, lng: -4.4055, elevationM: 300, distanceKm: 4.8, checkedAgainst: osm }
-      - { name: Mountain Box, lat: 54.2782, lng: -4.4431, elevationM: 385, distanceKm: 8, checkedAgainst: osm }
+      - { name: Guthrie’s Memorial, lat: 54.2954, lng: -4.4055, elevationM: 315, distanceKm: 4.8, checkedAgainst: osm }
+      - { name: Mountain Box, lat: 54.2782, lng: -4.4431, elevationM: 400, distanceKm: 8, checkedAgainst: osm }
       - { name: The Bungalow, lat: 54.2513, lng: -4.4631, elevationM: 410, distanceKm: 11.4, checkedAgainst: osm }
       - { name: Hailwood’s Height, lat: 54.2466, lng: -4.466, elevationM: 422, distanceKm: 12, checkedAgainst: osm }
       - { name: Windy Corner, lat: 54.2307, lng: -4.4701, elevationM: 375, distanceKm: 14, checkedAgainst: osm }
@@ -32,7 +32,7 @@ roads:
       - { name: Creg-ny-Baa, lat: 54.2073, lng: -4.4664, elevationM: 245, distanceKm: 17.2, checkedAgainst: osm }
       - { name: Brandish, lat: 54.196, lng: -4.4772, elevationM: 165, distanceKm: 18.7, checkedAgainst: osm }
       - { name: Hillberry, lat: 54.1864, lng: -4.475, elevationM: 120, distanceKm: 19.8, checkedAgainst: osm }
-      - { name: Douglas, lat: 54.1719, lng: -4.4679, elevationM: 75, distanceKm: 21.6, checkedAgainst: osm }
+      - { name: Douglas, lat: 54.1719, lng: -4.4679, elevationM: 85, distanceKm: 21.6, checkedAgainst: osm }
 
   - id: bealach-na-ba
     name: Bealach na Bà
@@ -143,6 +143,7 @@ roads:
       descend on the engine, since brakes overheat here.
     season: >-
       Avoid both passes in frost or snow, when they can be impassable for days.
+      Neither is fit for caravans or motorhomes in any season.
     landmarks:
       - { name: Little Langdale, lat: 54.4213, lng: -3.0551, elevationM: 125, distanceKm: 0, checkedAgainst: published }
       - { name: Fell Foot, lat: 54.419, lng: -3.0815, elevationM: 110, distanceKm: 2.1, checkedAgainst: none }
@@ -224,12 +225,12 @@ roads:
     season: >-
       Open all year, with ice and hill fog on the top in winter.
     landmarks:
-      - { name: Brynamman, lat: 51.8126, lng: -3.867, elevationM: 170, distanceKm: 0, checkedAgainst: osm }
+      - { name: Brynamman, lat: 51.8126, lng: -3.867, elevationM: 185, distanceKm: 0, checkedAgainst: osm }
       - { name: Upper Brynamman, lat: 51.817, lng: -3.8632, elevationM: 210, distanceKm: 0.6, checkedAgainst: published }
       - { name: Black Mountain summit, lat: 51.8543, lng: -3.8425, elevationM: 493, distanceKm: 6.3, checkedAgainst: osm }
-      - { name: Tro Gwcw, lat: 51.8613, lng: -3.8331, elevationM: 380, distanceKm: 9, checkedAgainst: osm }
-      - { name: Pont Aber, lat: 51.8879, lng: -3.835, elevationM: 150, distanceKm: 12.9, checkedAgainst: osm }
-      - { name: Pont-ar-llechau, lat: 51.9042, lng: -3.8502, elevationM: 110, distanceKm: 15.1, checkedAgainst: osm }
+      - { name: Tro Gwcw, lat: 51.8613, lng: -3.8331, elevationM: 330, distanceKm: 9, checkedAgainst: osm }
+      - { name: Pont Aber, lat: 51.8879, lng: -3.835, elevationM: 130, distanceKm: 12.9, checkedAgainst: osm }
+      - { name: Pont-ar-llechau, lat: 51.9042, lng: -3.8502, elevationM: 95, distanceKm: 15.1, checkedAgainst: osm }
       - { name: Bont Fawr, lat: 51.9164, lng: -3.87, elevationM: 80, distanceKm: 17.1, checkedAgainst: osm }
       - { name: Llangadog, lat: 51.9381, lng: -3.8829, elevationM: 52, distanceKm: 19.8, checkedAgainst: osm }
 
@@ -255,9 +256,10 @@ roads:
       - { name: Garron Point, lat: 55.0482, lng: -5.9634, elevationM: 10, distanceKm: 29, checkedAgainst: osm }
       - { name: Waterfoot, lat: 55.0617, lng: -6.0613, elevationM: 5, distanceKm: 36.2, checkedAgainst: osm }
       - { name: Cushendall, lat: 55.0804, lng: -6.0628, elevationM: 16, distanceKm: 38.8, checkedAgainst: osm }
-      - { name: Glendun Viaduct, lat: 55.1216, lng: -6.0955, elevationM: 70, distanceKm: 46, checkedAgainst: none }
-      - { name: Loughareema, lat: 55.1568, lng: -6.1095, elevationM: 245, distanceKm: 53, checkedAgainst: osm }
-      - { name: Ballyvoy, lat: 55.1996, lng: -6.1863, elevationM: 100, distanceKm: 60.3, checkedAgainst: osm }
+      - { name: Glendun Viaduct, lat: 55.1224, lng: -6.0958, elevationM: 65, distanceKm: 46, checkedAgainst: osm }
+      - { name: Moor summit, lat: 55.1448, lng: -6.1022, elevationM: 265, distanceKm: 51.4, checkedAgainst: osm }
+      - { name: Loughareema, lat: 55.1568, lng: -6.1095, elevationM: 230, distanceKm: 53, checkedAgainst: osm }
+      - { name: Ballyvoy, lat: 55.1996, lng: -6.1863, elevationM: 75, distanceKm: 60.3, checkedAgainst: osm }
       - { name: Ballycastle, lat: 55.2027, lng: -6.2363, elevationM: 5, distanceKm: 63.8, checkedAgainst: osm }
 
   - id: ring-of-kerry

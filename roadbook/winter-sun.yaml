@@ -27,6 +27,7 @@ roads:
       - { name: Los Azulejos, lat: 28.2183, lng: -16.6277, elevationM: 2120, distanceKm: 40.6, checkedAgainst: osm }
       - { name: Llano de Ucanca, lat: 28.2112, lng: -16.635, elevationM: 2022, distanceKm: 42, checkedAgainst: osm }
       - { name: Boca Tauce, lat: 28.2141, lng: -16.6783, elevationM: 2039, distanceKm: 46.4, checkedAgainst: osm }
+      - { name: El Retamar, lat: 28.1979, lng: -16.6729, elevationM: 2206, distanceKm: 50, checkedAgainst: osm }
       - { name: Mirador de Vilaflor, lat: 28.1718, lng: -16.6449, elevationM: 1790, distanceKm: 56.5, checkedAgainst: osm }
       - { name: Vilaflor, lat: 28.157, lng: -16.6382, elevationM: 1411, distanceKm: 61.8, checkedAgainst: osm }
       - { name: Granadilla de Abona, lat: 28.1195, lng: -16.5776, elevationM: 653, distanceKm: 75.6, checkedAgainst: osm }
@@ -34,7 +35,7 @@ roads:
   - id: masca-road
     name: Masca Road
     region: Tenerife, Spain
-    lengthKm: 21.3
+    lengthKm: 22
     tags: [hairpins, steep, singleTrack]
     freeInPack: false
     cyclistBusy: false
@@ -45,16 +46,18 @@ roads:
       for two, so note each passing place and be ready to reverse uphill. Beyond
       Masca the crowds thin and the road widens through the green valley of El
       Palmar. Arrive before mid-morning, ahead of the minibuses and jeep tours.
+    season: >-
+      Open all year. Masca’s few parking spaces fill early and are time-limited.
     landmarks:
       - { name: Santiago del Teide, lat: 28.2968, lng: -16.8173, elevationM: 930, distanceKm: 0, checkedAgainst: osm }
       - { name: Mirador de Cherfe, lat: 28.2998, lng: -16.8241, elevationM: 1053, distanceKm: 1.3, checkedAgainst: osm }
-      - { name: Masca, lat: 28.3056, lng: -16.8401, elevationM: 626, distanceKm: 4.5, checkedAgainst: osm }
-      - { name: Cruz de Hilda, lat: 28.313, lng: -16.8458, elevationM: 779, distanceKm: 6.7, checkedAgainst: osm }
-      - { name: Carrizal Alto, lat: 28.3201, lng: -16.8553, elevationM: 678, distanceKm: 8.2, checkedAgainst: osm }
-      - { name: Altos de Baracán, lat: 28.3272, lng: -16.8558, elevationM: 808, distanceKm: 9.5, checkedAgainst: osm }
-      - { name: Las Portelas, lat: 28.3271, lng: -16.8442, elevationM: 729, distanceKm: 12.1, checkedAgainst: osm }
-      - { name: El Palmar, lat: 28.3437, lng: -16.8474, elevationM: 517, distanceKm: 15.5, checkedAgainst: osm }
-      - { name: Buenavista del Norte, lat: 28.3699, lng: -16.8498, elevationM: 130, distanceKm: 21.3, checkedAgainst: osm }
+      - { name: Masca, lat: 28.3056, lng: -16.8401, elevationM: 626, distanceKm: 5.2, checkedAgainst: osm }
+      - { name: Cruz de Hilda, lat: 28.313, lng: -16.8458, elevationM: 779, distanceKm: 7.4, checkedAgainst: osm }
+      - { name: Carrizal Alto, lat: 28.3201, lng: -16.8553, elevationM: 678, distanceKm: 8.9, checkedAgainst: osm }
+      - { name: Altos de Baracán, lat: 28.3272, lng: -16.8558, elevationM: 808, distanceKm: 10.2, checkedAgainst: osm }
+      - { name: Las Portelas, lat: 28.3271, lng: -16.8442, elevationM: 729, distanceKm: 12.8, checkedAgainst: osm }
+      - { name: El Palmar, lat: 28.3437, lng: -16.8474, elevationM: 517, distanceKm: 16.2, checkedAgainst: osm }
+      - { name: Buenavista del Norte, lat: 28.3699, lng: -16.8498, elevationM: 130, distanceKm: 22, checkedAgainst: osm }
 
   - id: fataga-road
     name: Fataga Valley Road
@@ -73,16 +76,16 @@ roads:
       reason on the blind corners.
     season: Good all year, with almond blossom from late January.
     landmarks:
-      - { name: Maspalomas, lat: 27.7725, lng: -15.5824, elevationM: 50, distanceKm: 0, checkedAgainst: osm }
+      - { name: Maspalomas, lat: 27.7725, lng: -15.5824, elevationM: 85, distanceKm: 0, checkedAgainst: osm }
       - { name: Degollada de las Yeguas, lat: 27.8194, lng: -15.5792, elevationM: 480, distanceKm: 7, checkedAgainst: published }
       - { name: Arteara, lat: 27.8503, lng: -15.565, elevationM: 370, distanceKm: 12, checkedAgainst: osm }
       - { name: Fataga, lat: 27.887, lng: -15.5635, elevationM: 600, distanceKm: 17, checkedAgainst: published }
       - { name: San Bartolomé de Tirajana, lat: 27.9226, lng: -15.5736, elevationM: 890, distanceKm: 24.5, checkedAgainst: osm }
       - { name: Cruz Grande, lat: 27.9296, lng: -15.5981, elevationM: 1250, distanceKm: 30.5, checkedAgainst: osm }
       - { name: Ayacata, lat: 27.958, lng: -15.6086, elevationM: 1310, distanceKm: 35.5, checkedAgainst: osm }
-      - { name: El Carrizal turning, lat: 27.9631, lng: -15.63, elevationM: 1380, distanceKm: 39, checkedAgainst: osm }
-      - { name: Roque Bentayga turning, lat: 27.9878, lng: -15.6311, elevationM: 1150, distanceKm: 43.5, checkedAgainst: osm }
-      - { name: Tejeda, lat: 27.9951, lng: -15.6124, elevationM: 1070, distanceKm: 48, checkedAgainst: geonames }
+      - { name: El Carrizal turning, lat: 27.9631, lng: -15.63, elevationM: 1350, distanceKm: 39, checkedAgainst: osm }
+      - { name: Roque Bentayga turning, lat: 27.9878, lng: -15.6311, elevationM: 1160, distanceKm: 44.2, checkedAgainst: osm }
+      - { name: Tejeda, lat: 27.9951, lng: -15.6124, elevationM: 1100, distanceKm: 48.4, checkedAgainst: geonames }
 
   - id: sa-calobra
     name: Sa Calobra
@@ -103,7 +106,7 @@ roads:
     landmarks:
       - { name: Aqueduct junction, lat: 39.8157, lng: 2.8232, elevationM: 566, distanceKm: 0, checkedAgainst: published }
       - { name: Coll dels Reis, lat: 39.8276, lng: 2.8179, elevationM: 724, distanceKm: 2.5, checkedAgainst: published }
-      - { name: Nus de sa Corbata, lat: 39.8322, lng: 2.8157, elevationM: 655, distanceKm: 3.1, checkedAgainst: published }
+      - { name: Nus de sa Corbata, lat: 39.8322, lng: 2.8157, elevationM: 682, distanceKm: 3.1, checkedAgainst: published }
       - { name: Upper hairpins, lat: 39.8305, lng: 2.8077, elevationM: 493, distanceKm: 5.7, checkedAgainst: published }
       - { name: Lower hairpins, lat: 39.841, lng: 2.8054, elevationM: 280, distanceKm: 8.7, checkedAgainst: published }
       - { name: Cala Tuent turning, lat: 39.8383, lng: 2.7978, elevationM: 145, distanceKm: 10.7, checkedAgainst: published }
@@ -161,9 +164,9 @@ roads:
       - { name: Terreiro da Luta, lat: 32.6853, lng: -16.9007, elevationM: 870, distanceKm: 2.6, checkedAgainst: osm }
       - { name: Ribeira das Cales, lat: 32.7003, lng: -16.9027, elevationM: 1170, distanceKm: 5.2, checkedAgainst: osm }
       - { name: Poiso, lat: 32.7126, lng: -16.8877, elevationM: 1400, distanceKm: 8.5, checkedAgainst: osm }
-      - { name: Ribeiro Frio, lat: 32.735, lng: -16.8865, elevationM: 870, distanceKm: 12.9, checkedAgainst: osm }
-      - { name: São Roque do Faial, lat: 32.7708, lng: -16.8565, elevationM: 330, distanceKm: 20.2, checkedAgainst: osm }
-      - { name: Faial, lat: 32.7901, lng: -16.8529, elevationM: 150, distanceKm: 24.1, checkedAgainst: osm }
+      - { name: Ribeiro Frio, lat: 32.735, lng: -16.8865, elevationM: 880, distanceKm: 12.9, checkedAgainst: osm }
+      - { name: São Roque do Faial, lat: 32.7708, lng: -16.8565, elevationM: 255, distanceKm: 20.2, checkedAgainst: osm }
+      - { name: Faial, lat: 32.7901, lng: -16.8529, elevationM: 90, distanceKm: 24.1, checkedAgainst: osm }
 
   - id: ronda-to-gaucin
     name: Ronda to Gaucín
@@ -202,18 +205,20 @@ roads:
       broad, fast curves, with a grand set of loops above Taddart. Overloaded
       lorries crawl while taxis overtake blind, and police speed checks are
       frequent. Cross in daylight, as people and animals walk the unlit verges.
-    season: Open all year; snow gates can close from December to March.
+    season: >-
+      Open all year, though snow can close it for hours or days between November
+      and March.
     landmarks:
       - { name: Taferiat, lat: 31.5489, lng: -7.6096, elevationM: 797, distanceKm: 0, checkedAgainst: geonames }
-      - { name: Touama, lat: 31.5334, lng: -7.4873, elevationM: 1030, distanceKm: 13, checkedAgainst: osm }
+      - { name: Touama, lat: 31.5334, lng: -7.4873, elevationM: 960, distanceKm: 13, checkedAgainst: osm }
       - { name: Tizi n’Aït Imguer, lat: 31.4897, lng: -7.4375, elevationM: 1450, distanceKm: 24.5, checkedAgainst: osm }
       - { name: Toufliht, lat: 31.4733, lng: -7.4326, elevationM: 1450, distanceKm: 27.5, checkedAgainst: osm }
-      - { name: Zerkten, lat: 31.4517, lng: -7.3949, elevationM: 1200, distanceKm: 37, checkedAgainst: osm }
+      - { name: Zerkten, lat: 31.4517, lng: -7.3949, elevationM: 1240, distanceKm: 37, checkedAgainst: osm }
       - { name: Tazouggart, lat: 31.401, lng: -7.396, elevationM: 1380, distanceKm: 45, checkedAgainst: geonames }
       - { name: Taddart, lat: 31.3582, lng: -7.391, elevationM: 1577, distanceKm: 53, checkedAgainst: geonames }
       - { name: Tizi n’Tichka, lat: 31.2858, lng: -7.3808, elevationM: 2205, distanceKm: 68, checkedAgainst: published }
       - { name: Ighrem n’Ougdal, lat: 31.2316, lng: -7.4257, elevationM: 1941, distanceKm: 81, checkedAgainst: geonames }
-      - { name: Agouim, lat: 31.1626, lng: -7.4656, elevationM: 1720, distanceKm: 91, checkedAgainst: osm }
+      - { name: Agouim, lat: 31.1626, lng: -7.4656, elevationM: 1695, distanceKm: 91, checkedAgainst: osm }
 
   - id: troodos-road
     name: Troodos Mountain Road
@@ -231,14 +236,14 @@ roads:
       comes up on the first Sunday after snow.
     season: Open all year; chains may be required from January to March.
     landmarks:
-      - { name: Trimiklini, lat: 34.8473, lng: 32.9115, elevationM: 590, distanceKm: 0, checkedAgainst: published }
-      - { name: Saittas junction, lat: 34.8622, lng: 32.912, elevationM: 640, distanceKm: 1.9, checkedAgainst: osm }
+      - { name: Trimiklini, lat: 34.8473, lng: 32.9115, elevationM: 565, distanceKm: 0, checkedAgainst: published }
+      - { name: Saittas junction, lat: 34.8622, lng: 32.912, elevationM: 605, distanceKm: 1.9, checkedAgainst: osm }
       - { name: Pano Platres, lat: 34.8957, lng: 32.8686, elevationM: 1200, distanceKm: 10, checkedAgainst: osm }
       - { name: Troodos Square, lat: 34.924, lng: 32.8814, elevationM: 1721, distanceKm: 18, checkedAgainst: osm }
-      - { name: Pano Amiantos, lat: 34.9296, lng: 32.9244, elevationM: 1400, distanceKm: 25, checkedAgainst: osm }
+      - { name: Pano Amiantos, lat: 34.9296, lng: 32.9244, elevationM: 1305, distanceKm: 25, checkedAgainst: osm }
       - { name: Karvounas, lat: 34.9424, lng: 32.9305, elevationM: 1180, distanceKm: 28.5, checkedAgainst: osm }
-      - { name: Spilia turning, lat: 34.9632, lng: 32.9266, elevationM: 950, distanceKm: 32, checkedAgainst: osm }
-      - { name: Kakopetria, lat: 34.9909, lng: 32.9068, elevationM: 700, distanceKm: 36.5, checkedAgainst: osm }
+      - { name: Spilia turning, lat: 34.9632, lng: 32.9266, elevationM: 925, distanceKm: 32, checkedAgainst: osm }
+      - { name: Kakopetria, lat: 34.9909, lng: 32.9068, elevationM: 680, distanceKm: 36.5, checkedAgainst: osm }
 
   - id: jebel-hafeet
     name: Jebel Hafeet
@@ -249,12 +254,12 @@ roads:
     cyclistBusy: true
     description: >-
       A lone limestone ridge rises from the desert outside Al Ain, and the road
-      up it is built like a racing circuit, with two lanes climbing, one
-      descending and lights all the way. Hairpins and long, constant curves
-      alternate to a vast car park looking out over the dunes and into Oman.
-      Several corners tighten unexpectedly against concrete barriers, and the
-      descent is hard on brakes. Cyclists climb it at dawn and after dark, and
-      sunset brings slow family traffic.
+      up it is lavishly built, with two lanes climbing, one descending and
+      lights all the way. Hairpins and long, constant curves alternate to a vast
+      car park looking out over the dunes and into Oman. Several corners tighten
+      unexpectedly against concrete barriers, and the descent is hard on brakes.
+      Cyclists climb it at dawn and after dark, and sunset brings slow family
+      traffic.
     season: Best from November to March; summer heat is severe.
     landmarks:
       - { name: Foot of the mountain, lat: 24.1045, lng: 55.759, elevationM: 358, distanceKm: 0, checkedAgainst: osm }

@@ -15,12 +15,6 @@ const ROAD_VICINITY_M = 30_000;
 const REGION_BOUNDS = {
   'the Isle of Man': { south: 54.04, west: -4.83, north: 54.42, east: -4.3 },
   Andorra: { south: 42.43, west: 1.41, north: 42.66, east: 1.79 },
-  'the area north of Bayreuth': {
-    south: 49.96,
-    west: 11.46,
-    north: 50.06,
-    east: 11.61,
-  },
   'Prince Edward Island': {
     south: 45.94,
     west: -64.42,
