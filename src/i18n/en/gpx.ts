@@ -13,7 +13,7 @@ export const gpx = {
   gapCount_other: '{{count}} gaps',
   gapsTitle_one: 'This route has a gap',
   gapsTitle_other: 'This route has {{count}} gaps',
-  gapsMessage: 'The line stops and starts again. Gaps add no distance.',
+  gapsMessage: 'Gaps add nothing to the distance.',
   saveToLibrary: 'Save to Library',
   routeCount: '{{count}} routes found',
   selectedCount: '{{count}} selected',
@@ -29,11 +29,10 @@ export const gpx = {
   export: {
     title: 'Export GPX',
     route: 'As a route',
-    routeDetail:
-      'For turn-by-turn directions. Your navigator may recalculate it.',
+    routeDetail: 'For directions. Your sat nav may recalculate it.',
     track: 'As a track',
     trackDetail:
-      'The exact line, for devices that would recalculate it or that limit route points.',
+      'The exact line, for a sat nav that would recalculate it or that limits route points.',
     noLine: 'There is no line to export.',
     failed:
       'The GPX file could not be made. Check that your phone has free space.',
