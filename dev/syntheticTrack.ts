@@ -76,7 +76,7 @@ export function createSyntheticSamples(plan: SyntheticDrivePlan): Sample[] {
   const getBend = createWave(900);
   const getTwist = createWave(plan.distanceM / 3);
   const getTraffic = createWave(5000);
-  const getHill = createWave(plan.distanceM / 5);
+  const getHill = createWave(plan.distanceM / 3.5);
   const getTwistiness = (distanceM: number): number =>
     Math.max(0.05, 0.25 + getTwist(distanceM));
 

@@ -27,12 +27,13 @@ import type { StoredDrive } from './useStoredDrive';
 
 type DriveAction = 'rename' | 'export' | 'delete';
 
-interface DriveDetail {
+export interface DriveDetail {
   /** False for a drive that never moved, which has no line, charts or export. */
   hasTrack: boolean;
   /** The point selected on a chart. */
   cursor: ProfileSample | null;
-  moveCursor(distanceM: number): void;
+  /** Null clears the selection. */
+  moveCursor(distanceM: number | null): void;
   addMemoryAt(sample: ProfileSample): void;
   openMemory(memoryId: string): void;
   driveAgain(): void;
@@ -114,13 +115,16 @@ export function useDriveDetail({ drive, track }: StoredDrive): DriveDetail {
         ? null
         : findNearestSample(track.profile, cursorDistanceM),
     moveCursor: setCursorDistanceM,
-    addMemoryAt: (sample) =>
-      addMemory({
+    addMemoryAt(sample) {
+      // The cursor's marker would cover the new pin.
+      setCursorDistanceM(null);
+      void addMemory({
         driveId: drive.id,
         position: sample,
         distanceM: sample.distanceM,
         timeMs: sample.t,
-      }),
+      });
+    },
     openMemory: (memoryId) =>
       navigation.navigate('MemoryViewer', { driveId: drive.id, memoryId }),
     driveAgain: () =>

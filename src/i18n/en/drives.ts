@@ -37,6 +37,7 @@ export const drives = {
     average: '{{speed}} average',
     reading: '{{value}} at {{distance}}',
     cursor: 'Selected point',
+    clearCursor: 'Clear the selected point',
     driveAgain: 'Drive this again',
     actions: 'More actions',
     exportGpx: 'Export GPX',

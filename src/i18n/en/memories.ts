@@ -10,7 +10,7 @@ export const memories = {
   addAt: 'Add memory at {{distance}}',
   add: {
     title: 'Add memory',
-    pinnedAt: 'Pinned at {{distance}}',
+    position: 'At {{distance}}',
     remaining: '{{remaining}} of {{limit}} free memories left',
     photoCamera: 'Take photo',
     videoCamera: 'Record video',
@@ -30,9 +30,8 @@ export const memories = {
     startFailed:
       'A memory cannot be added right now. Check that your phone has free storage.',
     recoveryFailed: 'The photo or video you just took could not be recovered.',
-    deniedTitle: 'Bendwise has no access',
-    deniedMessage:
-      'Allow the camera and photos in Settings. Notes work without them.',
+    deniedTitle: 'Camera access is off',
+    deniedMessage: 'Notes work without it.',
     pickFailedTitle: 'No photo or video came back',
     pickFailedMessage: 'Try again, or leave a note instead.',
     unsavedTitle: '{{kind}} not saved yet',

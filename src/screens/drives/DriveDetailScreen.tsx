@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DriveCharts } from 'components/drives/DriveCharts';
+import { DriveDetailFooter } from 'components/drives/DriveDetailFooter';
 import { StoredDriveStatus } from 'components/drives/StoredDriveStatus';
 import { MapPage } from 'components/layout/MapPage';
 import { Page } from 'components/layout/Page';
@@ -11,7 +12,6 @@ import { MapTypeButton } from 'components/map/MapTypeButton';
 import { MemoryCard } from 'components/memories/MemoryCard';
 import { AppText } from 'components/ui/AppText';
 import { Banner } from 'components/ui/Banner';
-import { Button } from 'components/ui/Button';
 import { Card } from 'components/ui/Card';
 import { GroupLabel } from 'components/ui/GroupLabel';
 import { IconButton } from 'components/ui/IconButton';
@@ -33,15 +33,8 @@ function DriveDetailPage({
   const { formatDistance, formatSpeed } = useUnitFormatter();
   const { formatTimeRange } = useDriveText();
   const { drive, track, memories } = storedDrive;
-  const {
-    hasTrack,
-    cursor,
-    moveCursor,
-    addMemoryAt,
-    openMemory,
-    driveAgain,
-    openActions,
-  } = useDriveDetail(storedDrive);
+  const detail = useDriveDetail(storedDrive);
+  const { hasTrack, cursor, moveCursor, openMemory, openActions } = detail;
   const map = useDriveMap(storedDrive, openMemory);
 
   const actionsButton = (
@@ -93,16 +86,6 @@ function DriveDetailPage({
       {(hasTrack || memories.length > 0) && (
         <GroupLabel title={t('memories.title')} />
       )}
-      {cursor && (
-        <Button
-          label={t('memories.addAt', {
-            distance: formatDistance(cursor.distanceM, 1).text,
-          })}
-          icon='add'
-          variant='secondary'
-          onPress={() => addMemoryAt(cursor)}
-        />
-      )}
       {memories.map((memory) => (
         <MemoryCard
           key={memory.id}
@@ -111,7 +94,7 @@ function DriveDetailPage({
           onOpen={openMemory}
         />
       ))}
-      {hasTrack && !cursor && (
+      {hasTrack && (
         <AppText variant='caption' color='textSecondary'>
           {t('memories.addHint')}
         </AppText>
@@ -147,15 +130,7 @@ function DriveDetailPage({
           {actionsButton}
         </>
       }
-      footer={
-        hasTrack && (
-          <Button
-            label={t('drives.detail.driveAgain')}
-            icon='repeat'
-            onPress={driveAgain}
-          />
-        )
-      }
+      footer={hasTrack && <DriveDetailFooter {...detail} />}
     >
       {content}
     </MapPage>

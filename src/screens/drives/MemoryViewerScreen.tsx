@@ -81,6 +81,7 @@ function MemoryViewerPage({
         {memory.kind === 'note' ? (
           <AppMap
             {...map}
+            markers={map.markers.filter(({ id }) => id === memory.id)}
             label={t('memories.viewer.map')}
             cameraBox={computeCameraBox([memory], NOTE_MAP_PADDING_M)}
           />

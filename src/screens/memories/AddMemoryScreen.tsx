@@ -36,7 +36,7 @@ export function AddMemoryScreen({
     openSystemSettings,
   } = useAddMemory(pin, route.params.unsavedMedia ?? null);
 
-  const pinText = t('memories.add.pinnedAt', {
+  const pinText = t('memories.add.position', {
     distance: formatDistance(pin.distanceM, 1).text,
   });
   const quotaText = t('memories.add.remaining', {

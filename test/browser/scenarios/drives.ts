@@ -53,6 +53,10 @@ test('drives and stats', async ({ app, page }) => {
   await app.capture('stats-locked');
   await app.control(({ setOwnedPlan }) => setOwnedPlan('annual'));
   await app.press('Previous year');
+  await app
+    .findControl(/^Distance by month/, 'slider')
+    .click({ position: { x: 176, y: 60 } });
+  await app.expectText(/^July · /);
   await app.capture('stats');
   await page.mouse.wheel(0, 2000);
   await app.capture('stats-records');
@@ -80,8 +84,10 @@ test('drive detail and memories', async ({ app, page }) => {
   await app.press(/^Add memory at/);
   await app.capture('memory-add');
   await pickFile(app, page, 'From library', PHOTO);
+  await dragSpeedChart(page);
   await app.press(/^Add memory at/);
   await pickFile(app, page, 'Record video', DAMAGED_VIDEO);
+  await dragSpeedChart(page);
   await app.press(/^Add memory at/);
   await app.control(({ adapters }) => {
     adapters.mediaPicker.controls.isCameraDenied = true;
@@ -107,4 +113,41 @@ test('drive detail and memories', async ({ app, page }) => {
   await app.press('Back');
   await app.press('More actions');
   await app.capture('drive-actions');
+});
+
+test('long names, miles and failed saves', async ({ app, page }) => {
+  await loadSamples(app);
+  await app.control(async ({ services, store, refreshQueries }) => {
+    store.dispatch({
+      type: 'settings/settingsChanged',
+      payload: { distUnit: 'mi', speedUnit: 'mph' },
+    });
+    await services.driveRepository.renameDrive(
+      'sample-0',
+      'Over the Grossglockner Hochalpenstrasse and back through Heiligenblut with everyone',
+    );
+    await services.database.run(
+      "DELETE FROM track_points WHERE drive_id = 'sample-1'",
+    );
+    refreshQueries();
+  });
+  await app.openMenuEntry('Drives');
+  await app.capture('drives-miles');
+  await app.press(/^Coast road/);
+  await app.expectText('No track was recorded');
+  await app.capture('drive-detail-no-track');
+  await app.press('Back');
+
+  await app.press(/^Over the/);
+  await app.expectText('Top speed');
+  await app.capture('drive-detail-miles');
+  await dragSpeedChart(page);
+  await app.press(/^Add memory at/);
+  await app.expectText('Take photo');
+  await app.control(({ adapters }) => {
+    adapters.databaseFile.controls.isDiskFull = true;
+  });
+  await pickFile(app, page, 'Take photo', PHOTO);
+  await app.expectText('Photo not saved yet');
+  await app.capture('memory-unsaved');
 });
