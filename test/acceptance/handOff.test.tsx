@@ -45,10 +45,12 @@ test('the next leg is offered on return from the navigation app', async () => {
   const { adapters } = await openNavigateSheet(LONG_ROUTE);
   await press('Open leg 1 in Google Maps');
 
-  act(() => adapters.system.returnToForeground());
+  await act(async () => adapters.system.returnToForeground());
 
   expect(screen.getByText('Leg 2 of 3')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /Leg 1.*Opened/ })).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Leg 1' })).toHaveTextContent(
+    /Opened/,
+  );
 });
 
 test('a double tap never skips to the next leg', async () => {
@@ -121,7 +123,7 @@ test('an app that cannot be opened is reported, and the leg stays next', async (
   links.isFailing = true;
 
   await press('Open leg 1 in Google Maps');
-  act(() => adapters.system.returnToForeground());
+  await act(async () => adapters.system.returnToForeground());
 
   expect(
     screen.getByText(/^Google Maps could not be opened/),
