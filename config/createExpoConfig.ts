@@ -43,6 +43,7 @@ function listPlugins({
           'Bendwise uses your location to start routes where you are and to record your drives.',
         locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_TEXT,
         locationAlwaysPermission: BACKGROUND_LOCATION_TEXT,
+        motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

@@ -39,10 +39,9 @@ export async function press(name, role = 'button') {
 
 export async function openMenuEntry(name) {
   await press('Open menu');
-  const entry = screen.getByRole('menuitem', {
-    name,
-    includeHiddenElements: true,
-  });
+  const entry = screen
+    .getAllByLabelText(name, { includeHiddenElements: true })
+    .find(({ props }) => props.role === 'menuitem');
   await act(async () => void fireEvent.press(entry));
 }
 

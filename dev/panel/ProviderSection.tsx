@@ -7,13 +7,7 @@ import { RowGroup } from 'components/ui/RowGroup';
 import type { SectionProps } from './standIns';
 import { SwitchRow } from './SwitchRow';
 
-const ROUTER_ANSWERS = [
-  'works',
-  'timeout',
-  'refused',
-  'noRoute',
-  'noRoadNearPoint',
-] as const;
+const ROUTER_ANSWERS = ['works', 'timeout', 'refused', 'noRoute'] as const;
 const LATENCIES_MS = [0, 300, 2000];
 
 export function ProviderSection({

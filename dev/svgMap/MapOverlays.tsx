@@ -9,7 +9,7 @@ import { ContourBackdrop } from './ContourBackdrop';
 import { projectToPixel, type Size, type Viewport } from './viewport';
 
 /** Side of the box in which a marker's symbol is centred. */
-const MARKER_BOX = 160;
+const MARKER_BOX = 300;
 
 interface Props extends Pick<
   MapViewProps,

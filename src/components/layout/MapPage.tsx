@@ -3,22 +3,25 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppMap, type AppMapProps } from 'components/map/AppMap';
-import { colors, radius, sizes, spacing } from 'theme';
+import type { MapInsets } from 'services/interfaces/mapView';
+import { colors, radius, spacing } from 'theme';
 
 import { NavigationButton, type NavigationKind } from './NavigationButton';
 import { PageBody, type PageBodyProps } from './PageBody';
 
+const MIN_MAP_HEIGHT = 250;
+
 interface Props extends PageBodyProps {
   navigationKind: NavigationKind;
   map: Omit<AppMapProps, 'insets'>;
-  /** The height that the content needs. The map takes the rest, and never less than about a third of the screen. */
+  /** The height that the content needs. The map takes the rest, and at least MIN_MAP_HEIGHT. */
   panelHeight?: number;
   /** Floating controls along the top of the map, after the navigation button. */
   actions?: ReactNode;
   /** Floating content along the bottom of the map. */
   mapFooter?: ReactNode;
-  /** Keeps the camera's view clear of the footer. */
-  mapFooterHeight?: number;
+  /** Space that the camera leaves for the floating content. The default suits buttons in the corners. */
+  mapClearance?: MapInsets;
 }
 
 /** A map with floating controls above a panel of content. */
@@ -28,7 +31,7 @@ export function MapPage({
   panelHeight = 500,
   actions,
   mapFooter,
-  mapFooterHeight = 0,
+  mapClearance = { top: spacing.lg, bottom: spacing.sm },
   ...bodyProps
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
@@ -36,12 +39,12 @@ export function MapPage({
   const controlsTop = insets.top + spacing.sm;
   return (
     <View style={styles.page}>
-      <View style={styles.map}>
+      <View style={{ flex: 1, minHeight: MIN_MAP_HEIGHT + insets.top }}>
         <AppMap
           {...map}
           insets={{
-            top: controlsTop + sizes.touchTarget,
-            bottom: radius.xl + mapFooterHeight,
+            top: controlsTop + mapClearance.top,
+            bottom: radius.xl + mapClearance.bottom,
           }}
         />
         <View style={[styles.controls, { top: controlsTop }]}>
@@ -85,7 +88,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     alignItems: 'flex-end',
   },
-  map: { flex: 1, minHeight: '36%' },
+
   panel: {
     flexShrink: 1,
     marginTop: -radius.xl,

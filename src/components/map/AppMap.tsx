@@ -11,12 +11,16 @@ import type {
 } from 'services/interfaces/mapView';
 import { selectMapType } from 'store/slices/sessionSlice';
 
-import { MarkerSymbol, type MarkerKind } from './MarkerSymbol';
+import {
+  MarkerSymbol,
+  type MarkerCaption,
+  type MarkerKind,
+} from './MarkerSymbol';
 
 export interface MapMarker extends Omit<MapViewMarker, 'symbol' | 'zIndex'> {
   kind: MarkerKind;
   number?: number;
-  caption?: string;
+  caption?: MarkerCaption;
 }
 
 export interface AppMapProps {

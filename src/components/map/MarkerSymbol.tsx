@@ -34,14 +34,19 @@ const DISCS: Record<Exclude<MarkerKind, 'arrow'>, Disc> = {
   position: { color: 'textPrimary', size: 22 },
 };
 
-const CAPTION_HEIGHT = 18;
+const CAPTION_BOX = { width: 124, height: 18 };
+const CAPTION_GAP = 6;
+
+export interface MarkerCaption {
+  text: string;
+  side: 'right' | 'below';
+}
 
 interface Props {
   kind: MarkerKind;
   /** Drawn inside the disc. */
   number?: number;
-  /** Drawn below the disc. */
-  caption?: string;
+  caption?: MarkerCaption;
 }
 
 export function MarkerSymbol({ kind, number, caption }: Props): ReactElement {
@@ -64,7 +69,7 @@ export function MarkerSymbol({ kind, number, caption }: Props): ReactElement {
       style={[
         styles.symbol,
         icon && styles.pressable,
-        caption ? styles.captioned : null,
+        caption && styles[caption.side],
       ]}
     >
       <View
@@ -81,14 +86,21 @@ export function MarkerSymbol({ kind, number, caption }: Props): ReactElement {
         )}
       </View>
       {caption && (
-        <AppText
-          variant='caption'
-          numberOfLines={1}
-          allowFontScaling={false}
-          style={styles.caption}
+        <View
+          style={[
+            CAPTION_BOX,
+            { alignItems: caption.side === 'right' ? 'flex-start' : 'center' },
+          ]}
         >
-          {caption}
-        </AppText>
+          <AppText
+            variant='caption'
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={styles.caption}
+          >
+            {caption.text}
+          </AppText>
+        </View>
       )}
     </View>
   );
@@ -97,8 +109,13 @@ export function MarkerSymbol({ kind, number, caption }: Props): ReactElement {
 const styles = StyleSheet.create({
   symbol: { alignItems: 'center', justifyContent: 'center' },
   pressable: { width: sizes.touchTarget, height: sizes.touchTarget },
-  // Space above that equals the caption below keeps the disc at the centre.
-  captioned: { paddingTop: CAPTION_HEIGHT },
+  // Equal space on the opposite side keeps the disc at the centre.
+  below: { gap: CAPTION_GAP, paddingTop: CAPTION_BOX.height + CAPTION_GAP },
+  right: {
+    flexDirection: 'row',
+    gap: CAPTION_GAP,
+    paddingLeft: CAPTION_BOX.width + CAPTION_GAP,
+  },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -107,8 +124,7 @@ const styles = StyleSheet.create({
     borderColor: colors.lineCasing,
   },
   caption: {
-    height: CAPTION_HEIGHT,
-    maxWidth: 140,
+    maxWidth: '100%',
     paddingHorizontal: spacing.xs,
     borderRadius: spacing.xs,
     backgroundColor: colors.scrim,

@@ -25,6 +25,8 @@ interface Props {
   route: Route;
   /** Above the figures: a title, or the options of a generation. */
   heading: ReactNode;
+  /** Below the heading. */
+  banner?: ReactNode;
   /** Below the figures: the route's actions. */
   children: ReactNode;
   footer: ReactNode;
@@ -33,14 +35,16 @@ interface Props {
   isBumpLookupPending?: boolean;
 }
 
-const PANEL_HEIGHT = 350;
-const LEGEND_HEIGHT = 24;
+const PANEL_HEIGHT = 335;
+const BANNER_HEIGHT = 50;
+const MAP_CLEARANCE = { top: 24, bottom: 20 };
 const NO_BUMPS: Coordinate[] = [];
 
 /** The layout that Preview, a saved route and a shared route have in common. */
 export function RouteOverview({
   route,
   heading,
+  banner,
   children,
   footer,
   mapActions,
@@ -65,8 +69,8 @@ export function RouteOverview({
   return (
     <MapPage
       navigationKind='back'
-      panelHeight={PANEL_HEIGHT}
-      mapFooterHeight={LEGEND_HEIGHT}
+      panelHeight={PANEL_HEIGHT + (banner ? BANNER_HEIGHT : 0)}
+      mapClearance={MAP_CLEARANCE}
       map={{
         label: t('preview.map'),
         contentKey: route.id,
@@ -88,6 +92,7 @@ export function RouteOverview({
       footer={footer}
     >
       {heading}
+      {banner}
       <MetricRow>
         <Metric
           {...formatDistance(route.distanceM)}

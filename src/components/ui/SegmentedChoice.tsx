@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors, radius, sizes, spacing } from 'theme';
+import { colors, radius, sizes } from 'theme';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** At a larger text size the segments wrap onto more rows. */
+const MIN_SEGMENT_WIDTH = 62;
 
 interface Props<Value> {
   label: string;
@@ -19,6 +22,7 @@ export function SegmentedChoice<Value extends string | number>({
   value,
   onChange,
 }: Props<Value>): ReactElement {
+  const minWidth = MIN_SEGMENT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View role='radiogroup' aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -30,7 +34,7 @@ export function SegmentedChoice<Value extends string | number>({
             aria-label={option.label}
             aria-checked={isChecked}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isChecked && styles.checked]}
+            style={[styles.segment, { minWidth }, isChecked && styles.checked]}
           >
             <AppText
               variant='label'
@@ -54,11 +58,10 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   segment: {
-    flexGrow: 1,
+    flex: 1,
     minHeight: sizes.touchTarget,
-    minWidth: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: 'transparent',

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { AppMapProps, MapMarker } from 'components/map/AppMap';
+import { createLandmarkMarkers } from 'components/map/createLandmarkMarkers';
 import {
   computeCameraBox,
   createCasedLine,
@@ -19,7 +21,7 @@ import {
   createRoadLocator,
   type RoadPosition,
 } from 'domain/roads/roadPosition';
-import { selectCaptionedLandmarks } from 'domain/roads/selectCaptionedLandmarks';
+
 import { useAppDispatch } from 'hooks/common/useAppStore';
 import { useMenuNavigation } from 'hooks/common/useMenuNavigation';
 import { useSheets } from 'hooks/common/useSheets';
@@ -36,22 +38,15 @@ interface RoadDetailModel {
   planRoute(): Promise<void>;
 }
 
-function createLandmarkMarkers(road: Road): MapMarker[] {
-  const captioned = selectCaptionedLandmarks(road.landmarks);
-  return road.landmarks.map((landmark, index) => ({
-    id: `landmark-${index}`,
-    kind: 'landmark',
-    coordinate: landmark,
-    label: landmark.name,
-    caption: captioned.includes(landmark) ? landmark.name : undefined,
-  }));
-}
+/** The share of the window in which the map shows the road. */
+const ROAD_VIEW_FRACTIONS = { width: 0.7, height: 0.22 };
 
 export function useRoadDetail(road: Road): RoadDetailModel {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { confirmAction } = useSheets();
   const { openMenuScreen } = useMenuNavigation();
+  const { width, height } = useWindowDimensions();
   const [cursorKm, setCursorKm] = useState<number | null>(null);
   const [isReversed, setIsReversed] = useState(false);
 
@@ -62,6 +57,10 @@ export function useRoadDetail(road: Road): RoadDetailModel {
   const ends = isReversed
     ? { start: road.end, finish: road.start }
     : { start: road.start, finish: road.end };
+  const landmarkMarkers = createLandmarkMarkers(road.landmarks, {
+    width: width * ROAD_VIEW_FRACTIONS.width,
+    height: height * ROAD_VIEW_FRACTIONS.height,
+  });
   const cursorMarkers: MapMarker[] = cursor
     ? [{ id: 'cursor', kind: 'position', coordinate: cursor.coordinate }]
     : [];
@@ -88,7 +87,7 @@ export function useRoadDetail(road: Road): RoadDetailModel {
         line,
       ),
       markers: [
-        ...createLandmarkMarkers(road),
+        ...landmarkMarkers,
         ...createPointMarkers(ends, t),
         ...cursorMarkers,
       ],

@@ -21,7 +21,7 @@ export const roadBook = {
   outline: 'Approximate outline',
   heightRange: 'Height range',
   highestPoint: 'Highest point',
-  steepestSection: 'Steepest section',
+  steepestSection: 'Steepest',
   chart: 'Height chart',
   steepestBetween:
     'The steepest section averages {{grade}}% between {{from}} and {{to}}. Heights are known only at the landmarks, so it is steeper in places.',

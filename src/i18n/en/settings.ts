@@ -34,7 +34,7 @@ export const settings = {
     },
     roadBook: {
       title: 'Road Book and viewpoints',
-      text: 'Checked against OpenStreetMap (ODbL), GeoNames (CC BY 4.0), Who’s On First (whosonfirst.mapzen.com#License), NaPTAN (Open Government Licence) and the Copernicus DEM',
+      text: 'Checked against OpenStreetMap (ODbL), GeoNames (CC BY 4.0), Who’s On First (whosonfirst.mapzen.com#License), NaPTAN (Open Government Licence), the Copernicus DEM and Viewfinder Panoramas',
     },
     map: { title: 'Map', text: 'Google Maps' },
     typeface: {

@@ -9,13 +9,14 @@ import { ListRow } from 'components/ui/ListRow';
 import { RowGroup } from 'components/ui/RowGroup';
 import { useAppSelector } from 'hooks/common/useAppStore';
 import { usePlanScreen } from 'hooks/plan/usePlanScreen';
+import { sizes } from 'theme';
 
 import { GenerateFooter } from './GenerateFooter';
 import { MapSearchBar } from './MapSearchBar';
 import { PointList } from './PointList';
 import { PreferenceControls } from './PreferenceControls';
 
-const PANEL_HEIGHTS = { form: 520, placingPoint: 180 };
+const PANEL_HEIGHTS = { form: 540, placingPoint: 180 };
 
 export function PlanScreen(): ReactElement {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ export function PlanScreen(): ReactElement {
     <MapPage
       navigationKind='menu'
       map={map}
+      mapClearance={{ top: sizes.touchTarget, bottom: 0 }}
       panelHeight={PANEL_HEIGHTS[picker.mapTapRole ? 'placingPoint' : 'form']}
       actions={<MapSearchBar picker={picker} />}
       mapFooter={

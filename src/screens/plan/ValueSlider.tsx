@@ -34,7 +34,7 @@ export function ValueSlider({
           <AppText
             variant='label'
             color='textSecondary'
-          >{` ${readout.unit}`}</AppText>
+          >{`  ${readout.unit}`}</AppText>
         </AppText>
       </View>
       <Slider

@@ -23,34 +23,32 @@ export function PreviewScreen(): ReactElement | null {
 
   const { outcome, options, targetKm, isBumpLookupPending } = latest;
   const { route } = options[selectedIndex];
-  const heading = (
-    <>
-      {options.length > 1 ? (
-        <OptionTabs
-          options={options}
-          selectedIndex={selectedIndex}
-          onSelect={(index) => dispatch(optionSelected(index))}
-        />
-      ) : (
-        <PageTitle variant='headline' title={route.name} />
-      )}
-      {outcome !== 'onTarget' && (
-        <Banner
-          tone='warning'
-          icon='information-circle-outline'
-          title={t(`preview.outcomes.${outcome}.title`, {
-            target: formatDistance(targetKm * 1000).text,
-          })}
-          message={t(`preview.outcomes.${outcome}.message`)}
-        />
-      )}
-    </>
+  const heading =
+    options.length > 1 ? (
+      <OptionTabs
+        options={options}
+        selectedIndex={selectedIndex}
+        onSelect={(index) => dispatch(optionSelected(index))}
+      />
+    ) : (
+      <PageTitle variant='headline' title={route.name} />
+    );
+  const banner = outcome !== 'onTarget' && (
+    <Banner
+      tone='warning'
+      icon='information-circle-outline'
+      title={t(`preview.outcomes.${outcome}.title`, {
+        target: formatDistance(targetKm * 1000).text,
+      })}
+      message={t(`preview.outcomes.${outcome}.message`)}
+    />
   );
 
   return (
     <RouteOverview
       route={route}
       heading={heading}
+      banner={banner}
       isBumpLookupPending={isBumpLookupPending}
       footer={
         <Button

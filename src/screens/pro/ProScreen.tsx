@@ -55,6 +55,11 @@ export function ProScreen(): ReactElement {
                   plan: t(`pro.plans.${selectedPlanId}.name`),
                 })
           }
+          detail={
+            isPurchasing
+              ? undefined
+              : plans.find(({ id }) => id === selectedPlanId)?.price
+          }
           isBusy={isPurchasing}
           isDisabled={isRestoring}
           onPress={buyPlan}

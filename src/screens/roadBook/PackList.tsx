@@ -1,13 +1,13 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  FlatList,
   ScrollView,
   StyleSheet,
   View,
-  type NativeScrollEvent,
+  type ViewToken,
 } from 'react-native';
 
-import { pageContentStyle } from 'components/layout/PageBody';
 import { Chip } from 'components/ui/Chip';
 import { GroupLabel } from 'components/ui/GroupLabel';
 import type { Road } from 'domain/roads/road';
@@ -16,46 +16,38 @@ import { spacing } from 'theme';
 
 import { RoadRow } from './RoadRow';
 
-/** A pack is the current one once its heading is this near the top of the list. */
-const CURRENT_PACK_OFFSET = 80;
+const VIEWABILITY = { viewAreaCoveragePercentThreshold: 30 };
 
 interface Props {
   sections: PackSection[];
   onRoadPress: (road: Road) => void;
 }
 
-/**
- * The packs as sections, below shortcuts that scroll to them. Sixty rows need no virtual list, and
- * measured sections make the shortcuts exact at any text size.
- */
+/** The packs as sections, below shortcuts that scroll to them. A whole pack is one list item, so a shortcut needs no row heights. */
 export function PackList({ sections, onRoadPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const listRef = useRef<ScrollView>(null);
+  const listRef = useRef<FlatList<PackSection>>(null);
   const shortcutsRef = useRef<ScrollView>(null);
-  const sectionHeights = useRef<Record<string, number>>({});
-  const shortcutOffsets = useRef<Record<string, number>>({});
-  const [currentPackId, setCurrentPackId] = useState(sections[0].pack.id);
+  const shortcutOffsets = useRef<number[]>([]);
+  const [currentIndex, setCurrentIndex] = useState(0);
+  // FlatList requires this function to keep its identity.
+  const [followViewablePack] = useState(
+    () =>
+      ({ viewableItems }: { viewableItems: ViewToken[] }) => {
+        if (viewableItems.length > 0)
+          setCurrentIndex(viewableItems[0].index ?? 0);
+      },
+  );
 
-  function getSectionTop(index: number): number {
-    return sections
-      .slice(0, index)
-      .reduce(
-        (top, { pack }) => top + sectionHeights.current[pack.id] + spacing.md,
-        0,
-      );
-  }
-
-  function followScroll({ contentOffset }: NativeScrollEvent): void {
-    const { pack } =
-      sections.findLast(
-        (_section, index) =>
-          getSectionTop(index) <= contentOffset.y + CURRENT_PACK_OFFSET,
-      ) ?? sections[0];
-    if (pack.id === currentPackId) return;
-    setCurrentPackId(pack.id);
+  useEffect(() => {
     shortcutsRef.current?.scrollTo({
-      x: shortcutOffsets.current[pack.id] - spacing.xxxl,
+      x: (shortcutOffsets.current[currentIndex] ?? 0) - spacing.xxxl,
     });
+  }, [currentIndex]);
+
+  function showPack(index: number): void {
+    setCurrentIndex(index);
+    listRef.current?.scrollToIndex({ index, animated: false });
   }
 
   return (
@@ -74,36 +66,37 @@ export function PackList({ sections, onRoadPress }: Props): ReactElement {
           <View
             key={pack.id}
             onLayout={({ nativeEvent }) =>
-              (shortcutOffsets.current[pack.id] = nativeEvent.layout.x)
+              (shortcutOffsets.current[index] = nativeEvent.layout.x)
             }
           >
             <Chip
               role='tab'
               label={pack.name}
-              isSelected={pack.id === currentPackId}
-              onPress={() =>
-                listRef.current?.scrollTo({ y: getSectionTop(index) })
-              }
+              isSelected={index === currentIndex}
+              onPress={() => showPack(index)}
             />
           </View>
         ))}
       </ScrollView>
-      <ScrollView
+      <FlatList
         ref={listRef}
-        contentContainerStyle={pageContentStyle}
+        data={sections}
+        keyExtractor={({ pack }) => pack.id}
+        initialNumToRender={1}
+        // Large enough to keep every pack mounted once the first has been drawn.
+        windowSize={101}
         keyboardShouldPersistTaps='handled'
         keyboardDismissMode='on-drag'
-        scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) => followScroll(nativeEvent)}
-      >
-        {sections.map(({ pack, roads }) => (
-          <View
-            key={pack.id}
-            style={styles.section}
-            onLayout={({ nativeEvent }) =>
-              (sectionHeights.current[pack.id] = nativeEvent.layout.height)
-            }
-          >
+        viewabilityConfig={VIEWABILITY}
+        onViewableItemsChanged={followViewablePack}
+        onScrollToIndexFailed={({ index, averageItemLength }) =>
+          listRef.current?.scrollToOffset({
+            offset: index * averageItemLength,
+            animated: false,
+          })
+        }
+        renderItem={({ item: { pack, roads } }) => (
+          <View style={styles.section}>
             <GroupLabel
               title={pack.name}
               detail={t('roadBook.roadCount', { count: roads.length })}
@@ -112,8 +105,8 @@ export function PackList({ sections, onRoadPress }: Props): ReactElement {
               <RoadRow key={road.id} road={road} onPress={onRoadPress} />
             ))}
           </View>
-        ))}
-      </ScrollView>
+        )}
+      />
     </>
   );
 }
@@ -125,5 +118,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
-  section: { gap: spacing.md },
+  section: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
 });

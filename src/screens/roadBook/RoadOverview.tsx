@@ -41,7 +41,7 @@ export function RoadOverview({ road }: { road: Road }): ReactElement {
       navigationKind='back'
       map={map}
       actions={<MapTypeButton />}
-      mapFooterHeight={24}
+
       mapFooter={
         road.lineKind === 'outline' && (
           <MapPill>

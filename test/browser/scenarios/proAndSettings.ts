@@ -21,16 +21,16 @@ test('pro', async ({ app }) => {
   await app.capture('pro-nothing-to-restore');
 
   await setBilling(app, { purchaseOutcome: 'failed', latencyMs: 4000 });
-  await app.press('Continue with Annual');
+  await app.press(/^Continue with Annual/);
   await app.capture('pro-purchasing');
   await app.expectText('The purchase did not go through');
   await app.capture('pro-failed');
 
   await setBilling(app, { purchaseOutcome: 'pending', latencyMs: 0 });
-  await app.press('Continue with Annual');
+  await app.press(/^Continue with Annual/);
   await app.capture('pro-pending');
   await setBilling(app, { purchaseOutcome: 'purchased' });
-  await app.press('Continue with Annual');
+  await app.press(/^Continue with Annual/);
   await app.capture('pro-active');
 });
 
