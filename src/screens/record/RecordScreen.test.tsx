@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { offsetCoordinate } from 'domain/geometry/geodesy';
 
@@ -221,6 +222,7 @@ describe('a recording started from a route', () => {
   });
 
   test('hands off only the rest of the route', async () => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue('26.0');
     await followRoute();
     await press('Navigate');
     await screen.findByText('The rest of the route');

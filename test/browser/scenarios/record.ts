@@ -85,6 +85,12 @@ test('record: following a route', async ({ app }) => {
   await app.expectText('Recording');
   await app.openMenuEntry('Library');
   await app.capture('record-bar');
+  await driveThrough(app, POSITIONS.slice(1400, 1500));
+  await app.press(/^Return to recording/);
+  await app.expectText('30.9 km to go');
+  await app.press('Stop');
+  await app.press('Stop and save');
+  await app.expectText('Top speed');
 });
 
 test('record: recovery and the limit', async ({ app }) => {
