@@ -37,3 +37,12 @@ test('a row slides back when its deletion fails', async ({ app, page }) => {
   await app.expectText('could not be deleted');
   await expect(app.findControl(/^Over the tops,/)).toBeInViewport({ ratio: 1 });
 });
+
+test('a short swipe leaves the route in the list, ready to open', async ({
+  app,
+  page,
+}) => {
+  await swipeRowLeft({ app, page }, 40);
+  await app.press(/^Over the tops,/);
+  await app.expectText('Start recording');
+});

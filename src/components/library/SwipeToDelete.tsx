@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, {
@@ -34,6 +34,7 @@ function DeleteBackground(): ReactElement {
 
 export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   async function deleteRow(): Promise<void> {
     if (!(await onDelete())) swipeableRef.current?.close();
@@ -46,16 +47,20 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
       dragOffsetFromLeftEdge={RIGHT_SWIPE_OFFSET}
       overshootRight={false}
       renderRightActions={() => <DeleteBackground />}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableOpen={deleteRow}
+      onSwipeableClose={() => setIsSwiping(false)}
       containerStyle={styles.container}
     >
-      {children}
+      <View style={isSwiping && styles.swiping}>{children}</View>
     </ReanimatedSwipeable>
   );
 }
 
 const styles = StyleSheet.create({
   container: { borderRadius: radius.lg },
+  // A row that is sliding away must not open its route.
+  swiping: { pointerEvents: 'none' },
   background: {
     flex: 1,
     flexDirection: 'row',

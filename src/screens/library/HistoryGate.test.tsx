@@ -1,17 +1,18 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { App } from 'App';
-import { createAppRuntime } from 'createAppRuntime';
 import { createDatabase } from 'services/storage/database';
 
 import { buildRoute } from '../../../test/builders/buildRoute';
-import { openMenuEntry, press } from '../../../test/renderApp';
+import { openMenuEntry, press, renderApp } from '../../../test/renderApp';
 import { createAdaptersWithRoutes } from '../../../test/renderLibrary';
+
+// Start-up warns that it cannot read the last plan.
+beforeAll(() => jest.spyOn(console, 'warn').mockImplementation());
 
 async function launchAfter(changePhone) {
   const adapters = await createAdaptersWithRoutes([buildRoute()]);
   await changePhone(adapters);
-  render(<App {...createAppRuntime(adapters)} />);
+  await renderApp({ adapters });
   return adapters;
 }
 

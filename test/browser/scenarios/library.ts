@@ -83,12 +83,16 @@ test('shared route at the free limit', async ({ app }) => {
   await app.capture('shared-route-limit');
 });
 
-test('unreadable history', async ({ app, page }) => {
-  await seedRoutes(app);
-  await page.evaluate(() => localStorage.clear());
-  await page.reload();
-  await app.expectText('Your history can’t be read');
-  await app.capture('history-unreadable');
-  await app.press('Start afresh');
-  await app.capture('history-replace');
+test.describe(() => {
+  test.use({ expectedMessage: /Reading the last plan failed/ });
+
+  test('unreadable history', async ({ app, page }) => {
+    await seedRoutes(app);
+    await page.evaluate(() => localStorage.clear());
+    await page.reload();
+    await app.expectText('Your history can’t be read');
+    await app.capture('history-unreadable');
+    await app.press('Start afresh');
+    await app.capture('history-replace');
+  });
 });
