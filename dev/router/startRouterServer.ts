@@ -84,6 +84,8 @@ export async function startRouterServer(
     const { status, body } = await handleRequest(request).catch(formatError);
     response.writeHead(status, RESPONSE_HEADERS).end(JSON.stringify(body));
   });
+  // Closing an idle connection races with a client that is about to reuse it.
+  server.keepAliveTimeout = 0;
   await once(server.listen(port, LOOPBACK_ADDRESS), 'listening');
 
   return {

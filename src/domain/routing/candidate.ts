@@ -2,18 +2,24 @@ import { computeCurvatureScore } from 'domain/geometry/curvature';
 import { resampleLine } from 'domain/geometry/line';
 import { createLineIndex } from 'domain/geometry/lineIndex';
 
-import { measureSharedFraction, type Path, type RoutedPath } from './path';
+import { measureMissedRoadShare } from './itinerary';
+import {
+  MAX_VIEWPOINT_DISTANCE_M,
+  measureSharedFraction,
+  type Path,
+  type RoutedPath,
+} from './path';
 import { computeCentroid, createCostFunction } from './routeCost';
 import type { Viewpoint } from './routePlan';
 import {
+  countJunctionTurns,
+  countReturns,
   findUTurnIndexes,
   isWithinTolerance,
   measureRetracedShare,
 } from './routeQuality';
 import type { SearchContext } from './searchContext';
 
-/** A route that passes this near to a viewpoint visits it. */
-export const MAX_VIEWPOINT_DISTANCE_M = 250;
 /** Two routes that share more than this fraction are one option. */
 const MAX_SHARED_FRACTION = 0.75;
 const CENTROID_SAMPLE_INTERVAL_M = 1000;
@@ -44,27 +50,30 @@ function listVisitedViewpoints(
     .map(({ name }) => name);
 }
 
-export function assessPath(
+export async function assessPath(
   context: SearchContext,
   path: RoutedPath,
-): Candidate {
+): Promise<Candidate> {
   const { line, anchors, distanceM } = path;
-  const { roadLine } = context.itinerary;
+  const retracedShare = measureRetracedShare(line);
+  await context.session.yieldToInterface();
   const curvatureScore = computeCurvatureScore(line);
+  await context.session.yieldToInterface();
   const viewpointNames = listVisitedViewpoints(path, context.viewpoints);
   const features = {
     distanceM,
-    retracedShare: measureRetracedShare(line),
+    retracedShare,
     uTurnCount: findUTurnIndexes(line).filter(
       (index) => !anchors.some(({ vertexIndex }) => vertexIndex === index),
     ).length,
     curvatureScore,
     centroid: computeCentroid(resampleLine(line, CENTROID_SAMPLE_INTERVAL_M)),
     viewpointCount: viewpointNames.length,
-    missedRoadShare:
-      roadLine.length === 0 ? 0 : 1 - measureSharedFraction(roadLine, line),
-    turnCount: 0,
-    undrivenShare: 0,
+    missedRoadShare: measureMissedRoadShare(context.itinerary, path),
+    turnCount: countJunctionTurns(line),
+    returnCount: countReturns(line),
+    unknownAccessShare: 0,
+    declinedAccessShare: 0,
   };
   const cost = createCostFunction(context)(features);
   return {

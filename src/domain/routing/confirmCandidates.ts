@@ -1,41 +1,62 @@
 import { assessPath, selectDistinct, type Candidate } from './candidate';
-import type { ComposedPath } from './composePaths';
-import { confirmPath, findSpurlessPath } from './confirmPath';
+import type { Composer, ComposedPath } from './composition/composer';
+import { recordAccess } from './composition/arcAccess';
+import { isFollowingRoad } from './itinerary';
 import type { SearchContext } from './searchContext';
+import { MAX_OPTION_COUNT } from './selectOptions';
+import { confirmPath } from './tracePoints';
 
-/** A confirmed path whose cost exceeds the composed one's by more than this has strayed from it. */
-const MAX_COST_INCREASE = 0.1;
+const MAX_ROUND_COUNT = 3;
+const WALK_COUNT = 8;
+const RETRY_WALK_COUNT = 4;
+const RETRY_PATH_COUNT = 2;
+/** The bump count decides between candidates, so that plan needs more of them. */
+const FEWER_BUMPS_PATH_COUNT = 6;
+/** A further round is worth its requests when it may lower the best cost by more than this. */
+const MIN_COST_GAIN = 0.1;
 
+async function confirmComposedPath(
+  context: SearchContext,
+  composedPath: ComposedPath,
+): Promise<Candidate[]> {
+  const path = await confirmPath(context.session, composedPath);
+  if (!path) return [];
+  const candidate = await assessPath(context, path);
+  if (candidate.cost > composedPath.cost + MIN_COST_GAIN) {
+    recordAccess(composedPath.walk, path.line);
+  }
+  return isFollowingRoad(context.itinerary, path) ? [candidate] : [];
+}
+
+/**
+ * Has the router confirm the best composed paths. Where it strays from them, as it must on a one-way
+ * road, the next round composes around the arcs that it declined.
+ */
 export async function confirmCandidates(
   context: SearchContext,
-  composedPaths: readonly ComposedPath[],
+  composer: Composer,
 ): Promise<Candidate[]> {
-  const { session, plan } = context;
+  const { plan, session } = context;
   const candidates: Candidate[] = [];
-  const confirmAndRepair = async (composed: ComposedPath): Promise<boolean> => {
-    const path = await confirmPath(session, composed);
-    if (!path) return false;
-    const candidate = assessPath(context, path);
-    candidates.push(candidate);
-    if (candidate.cost <= composed.cost + MAX_COST_INCREASE) return true;
-    const spurlessPath = findSpurlessPath(path);
-    const repairedPath =
-      spurlessPath && (await confirmPath(session, spurlessPath));
-    if (!repairedPath) return false;
-    const repaired = assessPath(context, repairedPath);
-    candidates.push(repaired);
-    return repaired.cost <= composed.cost + MAX_COST_INCREASE;
-  };
-
-  const firstPaths = selectDistinct(composedPaths, plan.fewerBumps ? 6 : 3);
-  await Promise.all(firstPaths.map(confirmAndRepair));
-  for (const composed of composedPaths) {
-    const isPromising = candidates.every(
+  const canImprove = (composedPath: ComposedPath): boolean =>
+    candidates.every(
       ({ cost, isOnTarget }) =>
-        !isOnTarget || cost > composed.cost + MAX_COST_INCREASE,
+        !isOnTarget || cost > composedPath.cost + MIN_COST_GAIN,
     );
-    if (isPromising && !firstPaths.includes(composed))
-      await confirmAndRepair(composed);
+
+  let pathCount = plan.fewerBumps ? FEWER_BUMPS_PATH_COUNT : MAX_OPTION_COUNT;
+  for (let round = 0; round < MAX_ROUND_COUNT; round++) {
+    const composedPaths = await composer.composePaths(
+      round === 0 ? WALK_COUNT : RETRY_WALK_COUNT,
+    );
+    const confirmed = await Promise.all(
+      selectDistinct(composedPaths.filter(canImprove), pathCount).map(
+        (composedPath) => confirmComposedPath(context, composedPath),
+      ),
+    );
+    for (const candidate of confirmed.flat()) candidates.push(candidate);
+    if (!canImprove(composedPaths[0]) || !session.canRequest()) break;
+    pathCount = RETRY_PATH_COUNT;
   }
   return candidates;
 }

@@ -9,6 +9,9 @@ import {
   type DetourShape,
 } from './waypoints';
 
+/** Only a motorcycle's costing prefers bends, so it explores for a car too. */
+export const EXPLORING_VEHICLE = 'motorcycle';
+
 const POLYGON_COUNT = 8;
 /** How many polygons each of the three retry rounds rescales. */
 const RETRY_COUNTS = [4, 2, 1];
@@ -54,6 +57,13 @@ function createPolygons(
   }));
 }
 
+/** Rescaling corrects the length but not the retracing, so that counts more. A polygon without a route comes last. */
+function computeRetryCost(path: RoutedPath | null, targetM: number): number {
+  if (!path) return Number.MAX_VALUE;
+  const lengthError = Math.min(1, Math.abs(Math.log(path.distanceM / targetM)));
+  return measureRepeatedFraction(path.line) + lengthError / 4;
+}
+
 async function requestPolygon(
   { plan, targetM, itinerary, viewpoints, session, random }: SearchContext,
   polygon: Polygon,
@@ -73,13 +83,9 @@ async function requestPolygon(
       ...nudgeToViewpoints(waypoints, viewpoints),
       ...points.slice(pointIndex + 1),
     ],
-    { vehicle: 'motorcycle' },
+    { vehicle: EXPLORING_VEHICLE },
   );
-  const retryCost = path
-    ? 2 * measureRepeatedFraction(path.line) +
-      Math.min(1, Math.abs(Math.log(path.distanceM / targetM))) / 2
-    : 2;
-  return { polygon, path, retryCost };
+  return { polygon, path, retryCost: computeRetryCost(path, targetM) };
 }
 
 /** A polygon without a route may reach another island or leave the map, so it shrinks. */
@@ -102,35 +108,40 @@ function rescalePolygon(
 
 /**
  * Requests polygons on several bearings, then retries the most promising at a corrected size.
- * @param directM Length of the direct route through the itinerary.
+ * Resolves to their paths and `directPaths`.
+ * @throws ProviderError when there is no path, or the router has stopped answering.
  */
 export async function exploreRoads(
   context: SearchContext,
-  directM: number,
+  directPaths: readonly RoutedPath[],
 ): Promise<RoutedPath[]> {
   const { targetM, session } = context;
-  const paths: RoutedPath[] = [];
+  const directM = directPaths[0]?.distanceM ?? 0;
+  const paths = [...directPaths];
   const requestRound = async (polygons: Polygon[]): Promise<Attempt[]> => {
     const attempts = await Promise.all(
       polygons.map((polygon) => requestPolygon(context, polygon)),
     );
-    for (const { path } of attempts) if (path) paths.push(path);
+    session.throwIfStopped();
+    for (const { path } of attempts)
+      if (path && path.line.length > 1) paths.push(path);
     return attempts.sort((first, second) => first.retryCost - second.retryCost);
   };
 
   let attempts = await requestRound(createPolygons(context, directM));
-  // No other polygon brings a road nearer to the start.
-  if (
-    paths.length === 0 &&
-    session.getLastError()?.failure === 'noRoadNearPoint'
-  )
-    return paths;
   for (const retryCount of RETRY_COUNTS) {
+    // No other polygon brings a road nearer to the start.
+    if (
+      paths.length === 0 &&
+      session.getFailure().failure === 'noRoadNearPoint'
+    )
+      break;
     attempts = await requestRound(
       attempts
         .slice(0, retryCount)
         .map((attempt) => rescalePolygon(attempt, targetM, directM)),
     );
   }
+  if (paths.length === 0) throw session.getFailure();
   return paths;
 }

@@ -1,5 +1,6 @@
 import type { Coordinate } from 'domain/geometry/coordinate';
 import { measureDistanceM } from 'domain/geometry/geodesy';
+import { resampleLine } from 'domain/geometry/line';
 import { createLineIndex } from 'domain/geometry/lineIndex';
 
 import type { Path } from './path';
@@ -19,6 +20,9 @@ import { MAX_WAYPOINT_COUNT } from './waypoints';
 const SAME_PLACE_DISTANCE_M = 100;
 /** A landmark farther than this from the road is the end of a branch that belongs to the road. */
 const MAX_LANDMARK_OFFSET_M = 1000;
+const ROAD_SAMPLE_INTERVAL_M = 100;
+const MAX_ROAD_OFFSET_M = 30;
+const MAX_MISSED_ROAD_SHARE = 0.05;
 
 /** What every candidate has in common. */
 export interface Itinerary {
@@ -26,8 +30,8 @@ export interface Itinerary {
   points: RequestPoint[];
   /** The indexes of the points after which a candidate may make its detour. */
   detourIndexes: number[];
-  /** The line of the Road Book road; empty when the plan has none. */
-  roadLine: Coordinate[];
+  /** The Road Book road, which every candidate must drive. */
+  road: Path | null;
 }
 
 function createPoint({ lat, lng }: Coordinate, role: PointRole): RequestPoint {
@@ -80,19 +84,19 @@ function insertStops(
       measureDistanceM(merged[index - 1], merged[index]);
     insertionIndex++;
     for (let index = insertionIndex + 1; index < merged.length; index++) {
-      if (getDetourM(index) < getDetourM(insertionIndex))
+      if (getDetourM(index) < getDetourM(insertionIndex)) {
         insertionIndex = index;
+      }
     }
     merged.splice(insertionIndex, 0, stop);
   }
   return merged;
 }
 
-async function planRoadPoints(
-  session: SearchSession,
+function listRoadPoints(
   { start, finish, via, roadLandmarks }: RoutePlan,
-): Promise<Pick<Itinerary, 'points' | 'roadLine'>> {
-  const road = await routeRoad(session, roadLandmarks);
+  road: Path,
+): RequestPoint[] {
   // A heading would stop the router from turning back for a pass-through point.
   const roadPoints = selectTracePoints(
     road,
@@ -108,13 +112,20 @@ async function planRoadPoints(
       'stop',
     );
   };
-  return {
-    points: insertStops(
-      [createEndStop(start), ...roadPoints, createEndStop(finish ?? start)],
-      via.map((point) => createPoint(point, 'stop')),
-    ),
-    roadLine: road.line,
-  };
+  return insertStops(
+    [createEndStop(start), ...roadPoints, createEndStop(finish ?? start)],
+    via.map((point) => createPoint(point, 'stop')),
+  );
+}
+
+/** A detour may follow any point, except between the first and the last point of the road. */
+function listDetourIndexes(points: readonly RequestPoint[]): number[] {
+  const roadStartIndex = points.findIndex(({ role }) => role === 'trace');
+  const roadEndIndex = points.findLastIndex(({ role }) => role === 'trace');
+  return points
+    .slice(0, -1)
+    .map((_point, index) => index)
+    .filter((index) => index < roadStartIndex || index >= roadEndIndex);
 }
 
 export async function planItinerary(
@@ -122,30 +133,34 @@ export async function planItinerary(
   plan: RoutePlan,
 ): Promise<Itinerary> {
   const { start, finish, via, roadLandmarks } = plan;
-  const { points, roadLine } =
-    roadLandmarks.length > 0
-      ? await planRoadPoints(session, plan)
-      : {
-          points: [start, ...via, finish ?? start].map((point) =>
-            createPoint(point, 'stop'),
-          ),
-          roadLine: [],
-        };
-  const isOnRoad = (index: number): boolean => points[index].role !== 'stop';
-  const isBetweenRoadPoints = (index: number): boolean =>
-    points.some((_point, other) => other <= index && isOnRoad(other)) &&
-    points.some((_point, other) => other > index && isOnRoad(other));
-  return {
-    points,
-    detourIndexes: points
-      .slice(1)
-      .map((_point, index) => index)
-      .filter((index) => !isBetweenRoadPoints(index)),
-    roadLine,
-  };
+  const road =
+    roadLandmarks.length > 0 ? await routeRoad(session, roadLandmarks) : null;
+  const points = road
+    ? listRoadPoints(plan, road)
+    : [start, ...via, finish ?? start].map((point) =>
+        createPoint(point, 'stop'),
+      );
+  return { points, detourIndexes: listDetourIndexes(points), road };
 }
 
 /** False for a plain loop, also one whose finish is its start: the direct route has no length. */
 export function hasDirectRoute({ points }: Itinerary): boolean {
   return points.some((point) => !isSamePlace(point, points[0]));
+}
+
+export function measureMissedRoadShare(
+  { road }: Itinerary,
+  { line }: Path,
+): number {
+  if (!road) return 0;
+  const lineIndex = createLineIndex(line);
+  const samples = resampleLine(road.line, ROAD_SAMPLE_INTERVAL_M);
+  const missed = samples.filter(
+    (sample) => lineIndex.findEdgesNear(sample, MAX_ROAD_OFFSET_M).length === 0,
+  );
+  return missed.length / samples.length;
+}
+
+export function isFollowingRoad(itinerary: Itinerary, path: Path): boolean {
+  return measureMissedRoadShare(itinerary, path) <= MAX_MISSED_ROAD_SHARE;
 }

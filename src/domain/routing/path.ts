@@ -1,10 +1,12 @@
 import type { Coordinate } from 'domain/geometry/coordinate';
-import { projectOntoEdge } from 'domain/geometry/geodesy';
+import { measureDistanceM, projectOntoEdge } from 'domain/geometry/geodesy';
 import { decodePolyline } from 'domain/geometry/polyline';
 
 import type { PointRole, RequestPoint, RouterRoute } from './routeRequest';
 import { getVertexKey } from './vertexKey';
 
+/** A route that passes this near to a viewpoint visits it. */
+export const MAX_VIEWPOINT_DISTANCE_M = 250;
 /** Rounding to precision 5 moves a vertex this far from its edge at most. */
 const MAX_ROUNDING_OFFSET_M = 1.2;
 
@@ -49,15 +51,24 @@ function isInsertedVertex(line: readonly Coordinate[], index: number): boolean {
   );
 }
 
-/** Decodes the router's answer to `points`. Stops, viewpoints and landmarks become anchors. */
+function isAnchorPoint(point: RequestPoint, vertex: Coordinate): boolean {
+  return point.role === 'viewpoint'
+    ? measureDistanceM(point, vertex) <= MAX_VIEWPOINT_DISTANCE_M
+    : point.role === 'stop' || point.role === 'landmark';
+}
+
+/** Decodes the router's answer to `points`. Stops, landmarks and the viewpoints that it reaches become anchors. */
 export function createRoutedPath(
   { polyline, distanceM, durationS, pointIndexes }: RouterRoute,
   points: readonly RequestPoint[],
 ): RoutedPath {
   const line = decodePolyline(polyline);
-  const anchors = points
-    .map(({ role }, index) => ({ role, vertexIndex: pointIndexes[index] }))
-    .filter(({ role }) => role !== 'waypoint' && role !== 'trace');
+  const anchors = points.flatMap((point, index) => {
+    const vertexIndex = pointIndexes[index];
+    return isAnchorPoint(point, line[vertexIndex])
+      ? [{ role: point.role, vertexIndex }]
+      : [];
+  });
 
   const insertedIndexes = new Set(
     pointIndexes.filter(
@@ -93,4 +104,16 @@ export function measureSharedFraction(
 /** The fraction of the vertices of `line` that repeat an earlier one: a quick estimate of its retraced share. */
 export function measureRepeatedFraction(line: readonly Coordinate[]): number {
   return 1 - new Set(line.map(getVertexKey)).size / line.length;
+}
+
+/** @param paths At least one. */
+export function findClosestToTarget<Item extends RoutedPath>(
+  paths: readonly Item[],
+  targetM: number,
+): Item {
+  return paths.reduce((closest, path) =>
+    Math.abs(path.distanceM - targetM) < Math.abs(closest.distanceM - targetM)
+      ? path
+      : closest,
+  );
 }

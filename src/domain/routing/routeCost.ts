@@ -5,31 +5,37 @@ import { COMPASS_BEARINGS, type Twistiness } from './routePlan';
 import { MAX_CLEAN_RETRACED_SHARE } from './routeQuality';
 import type { SearchContext } from './searchContext';
 
-/** The unit of cost is the share of the route that is retraced, halved. */
+/** For scale: retracing 5% of the route costs 0.1, as does missing the distance by 6%. */
 const WEIGHTS = {
   distanceError: 2,
-  excessDistanceError: 10,
+  excessDistanceError: 20,
   retracedShare: 2,
-  uncleanRoute: 0.4,
+  uncleanRoute: 0.7,
   uTurn: 0.15,
-  turnsPerKm: 0.3,
-  undrivenShare: 0.05,
-  wrongDirection: 1.5,
+  turnsPerKm: 0.15,
+  return: 0.05,
+  unknownAccessShare: 0.2,
+  declinedAccessShare: 20,
+  wrongDirection: 2.5,
   missedRoadShare: 20,
-  viewpoints: 2,
+  viewpoints: 3,
 };
 
 /** Multiplies the logarithm of the curvature score, so that it means the same on plains and in mountains. */
 const CURVATURE_REWARDS: Record<Twistiness, number> = {
-  1: -0.3,
-  2: -0.05,
-  3: 0.15,
-  4: 0.35,
-  5: 0.6,
+  1: -0.8,
+  2: -0.15,
+  3: 0.25,
+  4: 0.65,
+  5: 1.3,
 };
+/** What a turn at a junction adds to the weighted metres of the curvature score. It earns no reward. */
+export const JUNCTION_TURN_BEND_M = 50;
 /** Keeps the few bends of a nearly straight route from deciding its cost. */
 const CURVATURE_OFFSET = 20;
 
+/** No detour is worth making to correct a smaller error. */
+const NEGLIGIBLE_DISTANCE_ERROR = 0.01;
 /** Past this distance error the cost rises steeply, which leaves a margin inside the tolerance. */
 const COMFORTABLE_DISTANCE_ERROR = 0.1;
 const RETRACED_SHARE_MARGIN = 0.01;
@@ -48,8 +54,11 @@ export interface RouteFeatures {
   missedRoadShare: number;
   /** Turns at junctions. */
   turnCount: number;
-  /** The share driven in a direction that the router has not yet allowed. */
-  undrivenShare: number;
+  /** Returns to a place already passed. Each small loop in a town is one. */
+  returnCount: number;
+  /** The share on arcs with that access; both are 0 for a routed path. */
+  unknownAccessShare: number;
+  declinedAccessShare: number;
 }
 
 export type ComputeCost = (features: RouteFeatures) => number;
@@ -74,24 +83,30 @@ export function createCostFunction({
   return (features) => {
     const { distanceM, retracedShare, uTurnCount } = features;
     const distanceError = Math.abs(distanceM / targetM - 1);
+    const turnsPerKm = (features.turnCount * 1000) / Math.max(1, distanceM);
+    const roadCurvature =
+      features.curvatureScore - turnsPerKm * JUNCTION_TURN_BEND_M;
     const isClean =
       uTurnCount === 0 &&
       retracedShare <= MAX_CLEAN_RETRACED_SHARE - RETRACED_SHARE_MARGIN;
     return (
-      WEIGHTS.distanceError * distanceError +
+      WEIGHTS.distanceError *
+        Math.max(0, distanceError - NEGLIGIBLE_DISTANCE_ERROR) +
       WEIGHTS.excessDistanceError *
         Math.max(0, distanceError - COMFORTABLE_DISTANCE_ERROR) +
       WEIGHTS.retracedShare * retracedShare +
       WEIGHTS.uTurn * uTurnCount +
       (isClean ? 0 : WEIGHTS.uncleanRoute) +
-      (WEIGHTS.turnsPerKm * features.turnCount * 1000) / targetM +
-      WEIGHTS.undrivenShare * features.undrivenShare +
+      WEIGHTS.turnsPerKm * turnsPerKm +
+      WEIGHTS.return * features.returnCount +
+      WEIGHTS.unknownAccessShare * features.unknownAccessShare +
+      WEIGHTS.declinedAccessShare * features.declinedAccessShare +
       WEIGHTS.wrongDirection * measureDirectionError(features.centroid) +
       WEIGHTS.missedRoadShare * features.missedRoadShare -
       // Each further viewpoint is worth a smaller detour.
       WEIGHTS.viewpoints * (1 - 1 / (1 + features.viewpointCount)) -
       CURVATURE_REWARDS[plan.twist] *
-        Math.log(features.curvatureScore + CURVATURE_OFFSET)
+        Math.log(Math.max(0, roadCurvature) + CURVATURE_OFFSET)
     );
   };
 }

@@ -3,16 +3,19 @@ import { measureHeadingChanges } from 'domain/geometry/curvature';
 import { resampleLine } from 'domain/geometry/line';
 
 import { createPointGrid } from './pointGrid';
+import { getVertexKey } from './vertexKey';
 
-export const DISTANCE_TOLERANCE = 0.15;
+const DISTANCE_TOLERANCE = 0.15;
 /** A route that retraces more than this share of itself is not clean. */
 export const MAX_CLEAN_RETRACED_SHARE = 0.1;
 
 const SAMPLE_INTERVAL_M = 25;
 const RETRACE_RADIUS_M = 30;
 /** Nearer samples are neighbours on the same road, or the other arm of a hairpin. */
-const MIN_RETRACE_GAP_M = 1000;
+export const MIN_RETRACE_GAP_M = 1000;
 const MIN_U_TURN_DEGREES = 175;
+/** A bend spreads its turn over many vertices, so a change this large at one vertex is a junction. */
+export const MIN_JUNCTION_TURN_DEGREES = 60;
 
 export function isWithinTolerance(distanceM: number, targetM: number): boolean {
   return Math.abs(distanceM / targetM - 1) <= DISTANCE_TOLERANCE;
@@ -38,4 +41,25 @@ export function findUTurnIndexes(line: readonly Coordinate[]): number[] {
     if (Math.abs(headingChange) > MIN_U_TURN_DEGREES) indexes.push(index);
   });
   return indexes;
+}
+
+export function countJunctionTurns(line: readonly Coordinate[]): number {
+  return measureHeadingChanges(line).filter(
+    (headingChange) => Math.abs(headingChange) >= MIN_JUNCTION_TURN_DEGREES,
+  ).length;
+}
+
+/** How often the line comes back to a place that it has passed. */
+export function countReturns(line: readonly Coordinate[]): number {
+  const visitedKeys = new Set<number>();
+  let returnCount = 0;
+  let wasVisited = false;
+  for (const vertex of line) {
+    const key = getVertexKey(vertex);
+    const isVisited = visitedKeys.has(key);
+    if (isVisited && !wasVisited) returnCount++;
+    wasVisited = isVisited;
+    visitedKeys.add(key);
+  }
+  return returnCount;
 }

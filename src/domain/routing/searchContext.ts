@@ -8,8 +8,8 @@ export interface SearchContext {
   plan: RoutePlan;
   targetM: number;
   itinerary: Itinerary;
-  /** The viewpoints within reach; empty unless the plan is scenic. */
-  viewpoints: Viewpoint[];
+  /** Empty unless the plan is scenic. */
+  viewpoints: readonly Viewpoint[];
   session: SearchSession;
   random: Random;
 }

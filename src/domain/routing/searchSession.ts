@@ -10,12 +10,12 @@ import type {
 } from './routeRequest';
 
 export const MAX_REQUEST_COUNT = 24;
-export const MAX_CONCURRENT_REQUESTS = 3;
+const MAX_CONCURRENT_REQUESTS = 3;
 
 /** After this many faults in a row the router, rather than one candidate, is at fault. */
 const MAX_CONSECUTIVE_FAULTS = 3;
 /** The steps of a typical search; progress approaches 1 at this count. */
-const EXPECTED_STEP_COUNT = 28;
+const EXPECTED_STEP_COUNT = 30;
 const MAX_UNFINISHED_PROGRESS = 0.98;
 
 export interface SessionDependencies {
@@ -39,10 +39,11 @@ export interface SearchSession {
     points: readonly RequestPoint[],
     overrides?: Partial<RequestOptions>,
   ): Promise<RoutedPath | null>;
-  getRemainingRequestCount(): number;
-  /** The failure after which no more requests are sent, if any. */
-  getFatalError(): ProviderError | null;
-  getLastError(): ProviderError | null;
+  canRequest(): boolean;
+  /** Throws the failure after which no more requests are sent, if there was one. */
+  throwIfStopped(): void;
+  /** The reason to give when no candidate has a route: the failure of the latest request that failed. */
+  getFailure(): ProviderError;
   /** Rejects after cancellation. */
   yieldToInterface(): Promise<void>;
   /** Reports progress, then yields to the interface. */
@@ -66,7 +67,10 @@ export function createSearchSession(
   let stepCount = 0;
   let consecutiveFaultCount = 0;
   let fatalError: ProviderError | null = null;
-  let lastError: ProviderError | null = null;
+  let lastError = new ProviderError(
+    'noRoute',
+    'No candidate has a usable route',
+  );
 
   const throwIfCancelled = (): void => {
     if (signal?.aborted) throw new Error('Route generation was cancelled');
@@ -76,6 +80,9 @@ export function createSearchSession(
     await yieldToInterface();
     throwIfCancelled();
   };
+
+  const canRequest = (): boolean =>
+    !fatalError && requestCount < MAX_REQUEST_COUNT;
 
   const completeStep = (): Promise<void> => {
     throwIfCancelled();
@@ -127,7 +134,7 @@ export function createSearchSession(
     requestPaths,
     requestCandidate: (points, overrides) =>
       limitConcurrency(async () => {
-        if (fatalError || requestCount >= MAX_REQUEST_COUNT) return null;
+        if (!canRequest()) return null;
         try {
           return (await requestPaths(points, overrides))[0];
         } catch (error) {
@@ -139,10 +146,11 @@ export function createSearchSession(
           return null;
         }
       }),
-    getRemainingRequestCount: () =>
-      fatalError ? 0 : MAX_REQUEST_COUNT - requestCount,
-    getFatalError: () => fatalError,
-    getLastError: () => lastError,
+    canRequest,
+    throwIfStopped() {
+      if (fatalError) throw fatalError;
+    },
+    getFailure: () => lastError,
     yieldToInterface: yieldUnlessCancelled,
     completeStep,
   };

@@ -6,9 +6,10 @@ import {
   type MeasuredLine,
 } from 'domain/geometry/lineMeasure';
 
-import type { Path } from './path';
+import type { Path, RoutedPath } from './path';
 import { findUTurnIndexes } from './routeQuality';
-import type { RequestPoint } from './routeRequest';
+import { MAX_REQUEST_POINTS, type RequestPoint } from './routeRequest';
+import type { SearchSession } from './searchSession';
 
 const MIN_TRACE_INTERVAL_M = 500;
 /** How far a trace point may move from its even position, as a fraction of the interval. */
@@ -84,4 +85,12 @@ export function selectTracePoints(
   return placedPoints
     .sort((first, second) => first.distanceM - second.distanceM)
     .map(({ point }) => point);
+}
+
+/** Asks the router to follow an edited path, so that the line, distance and time are its own and legal for the vehicle. */
+export function confirmPath(
+  session: SearchSession,
+  path: Path,
+): Promise<RoutedPath | null> {
+  return session.requestCandidate(selectTracePoints(path, MAX_REQUEST_POINTS));
 }

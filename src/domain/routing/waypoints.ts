@@ -12,7 +12,7 @@ import type { Twistiness, Viewpoint } from './routePlan';
 import type { RequestPoint } from './routeRequest';
 
 export const MAX_WAYPOINT_COUNT = 7;
-export const MAX_NUDGE_DISTANCE_M = 5000;
+const MAX_NUDGE_DISTANCE_M = 5000;
 
 /** The greatest displacement of a waypoint, as a fraction of the polygon's radius. */
 const BASE_JITTER = 0.15;

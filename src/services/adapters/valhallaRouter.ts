@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { Coordinate } from 'domain/geometry/coordinate';
+import { measureDistanceM } from 'domain/geometry/geodesy';
 import { decodePolyline } from 'domain/geometry/polyline';
 import { joinLegs } from 'domain/routing/joinLegs';
 import {
@@ -22,8 +24,11 @@ import {
   type ProviderEndpoint,
 } from './httpClient';
 
-const VALHALLA_PRECISION = 6;
+export const VALHALLA_PRECISION = 6;
+const MAX_LEG_GAP_M = 6;
 const ALTERNATIVE_COUNT = 2;
+const POINT_CUTOFF_M = 2000;
+const WAYPOINT_CUTOFF_M = 150_000;
 
 /** 503 is the default status of nginx's rate limiter. */
 const RATE_LIMIT_STATUSES = [429, 503];
@@ -43,30 +48,30 @@ const USE_CURVATURE_BY_TWIST: Record<Twistiness, number> = {
   5: 1,
 };
 
-// Without `exclude_ferry`, a point near the coast snaps to a ferry line.
-const NEAREST_ROAD = {
-  search_cutoff: 2000,
-  search_filter: { exclude_ferry: true },
-};
-
-const SNAPPING_BY_ROLE: Record<PointRole, object> = {
-  stop: NEAREST_ROAD,
-  viewpoint: NEAREST_ROAD,
-  trace: NEAREST_ROAD,
-  waypoint: {
-    search_cutoff: 150_000,
+/** Without `exclude_ferry`, a point near the coast snaps to a ferry line. */
+function getSnapping(role: PointRole, avoidTolls: boolean): object {
+  if (role === 'waypoint') {
+    // Valhalla enters an excluded road to reach a point on it, so a waypoint must stay off such roads.
+    return {
+      search_cutoff: WAYPOINT_CUTOFF_M,
+      search_filter: {
+        min_road_class: 'tertiary',
+        max_road_class: 'trunk',
+        exclude_ferry: true,
+        exclude_ramp: true,
+        exclude_tunnel: true,
+        exclude_toll: avoidTolls,
+      },
+    };
+  }
+  return {
+    search_cutoff: POINT_CUTOFF_M,
     search_filter: {
-      min_road_class: 'tertiary',
       exclude_ferry: true,
-      exclude_ramp: true,
-      exclude_tunnel: true,
+      ...(role === 'landmark' && { min_road_class: 'unclassified' }),
     },
-  },
-  landmark: {
-    search_cutoff: 2000,
-    search_filter: { min_road_class: 'unclassified', exclude_ferry: true },
-  },
-};
+  };
+}
 
 const tripSchema = z.object({
   legs: z.array(z.object({ shape: z.string().min(1) })).min(1),
@@ -75,6 +80,8 @@ const tripSchema = z.object({
     time: z.number().nonnegative(),
   }),
 });
+
+type Trip = z.infer<typeof tripSchema>;
 
 const routeResponseSchema = z.object({
   trip: tripSchema,
@@ -97,7 +104,7 @@ function buildRequestBody(
       lon: lng,
       type: 'break',
       ...(heading !== undefined && { heading: Math.round(heading) % 360 }),
-      ...SNAPPING_BY_ROLE[role],
+      ...getSnapping(role, avoidTolls),
     })),
     costing,
     costing_options: {
@@ -137,26 +144,40 @@ function throwIfRejected({ status, body }: HttpResponse): void {
   );
 }
 
-function convertTrip(
-  { legs, summary }: z.infer<typeof tripSchema>,
-  pointCount: number,
-): RouterRoute {
+function decodeLegs(trip: Trip, pointCount: number): Coordinate[][] {
   try {
-    if (legs.length !== pointCount - 1) {
-      throw new RangeError(`${legs.length} legs for ${pointCount} points`);
+    if (trip.legs.length !== pointCount - 1) {
+      throw new RangeError(`${trip.legs.length} legs for ${pointCount} points`);
     }
-    return {
-      ...joinLegs(
-        legs.map(({ shape }) => decodePolyline(shape, VALHALLA_PRECISION)),
-      ),
-      distanceM: Math.round(summary.length * 1000),
-      durationS: Math.round(summary.time),
-    };
+    return trip.legs.map(({ shape }) =>
+      decodePolyline(shape, VALHALLA_PRECISION),
+    );
   } catch (cause) {
     throw new ProviderError('invalidResponse', 'The trip has invalid legs', {
       cause,
     });
   }
+}
+
+function convertTrip(trip: Trip, pointCount: number): RouterRoute {
+  const legs = decodeLegs(trip, pointCount);
+  // At a road that can be entered but not left, Valhalla starts the next leg on another road and reports no error.
+  const gapIndex = legs.findIndex(
+    (leg, index) =>
+      index > 0 &&
+      measureDistanceM(legs[index - 1].at(-1)!, leg[0]) > MAX_LEG_GAP_M,
+  );
+  if (gapIndex >= 0) {
+    throw new ProviderError(
+      'noRoute',
+      `The legs do not join at point ${gapIndex}`,
+    );
+  }
+  return {
+    ...joinLegs(legs),
+    distanceM: Math.round(trip.summary.length * 1000),
+    durationS: Math.round(trip.summary.time),
+  };
 }
 
 export function createValhallaRouter(endpoint: ProviderEndpoint): Router {

@@ -3,14 +3,17 @@ import { computeCurvatureScore } from 'domain/geometry/curvature';
 import { measureBearing } from 'domain/geometry/geodesy';
 import { measureLineLengthM } from 'domain/geometry/line';
 
-import type { Path } from './path';
-import { getVertexKey } from './vertexKey';
+import type { Path } from '../path';
+import { countJunctionTurns } from '../routeQuality';
+import { getVertexKey } from '../vertexKey';
 
 /** A vertex at which paths meet, part, reverse or have an anchor. */
 export interface GraphNode {
   position: Coordinate;
   outgoingArcs: Arc[];
   isViewpoint: boolean;
+  /** Scratch space of the walk measurer. */
+  stamp: number;
 }
 
 /** The road between two nodes. */
@@ -20,6 +23,7 @@ export interface Edge {
   lengthM: number;
   /** Curvature score times length in kilometres. */
   bendM: number;
+  turnCount: number;
   /** Other edges in the same corridor, such as the opposite carriageway. */
   overlaps: { edge: Edge; lengthM: number }[];
 }
@@ -33,8 +37,8 @@ export interface Arc {
   opposite: Arc;
   startBearing: number;
   endBearing: number;
-  /** False when no path drove the edge in this direction, so it may be one-way. */
-  isDriven: boolean;
+  /** `unknown` until the router has driven the edge in this direction, or declined to: it may be one-way. */
+  access: 'allowed' | 'unknown' | 'declined';
 }
 
 /** A route on the graph, as the arcs between each stop and the next. */
@@ -59,7 +63,7 @@ interface Vertex {
 
 function markNode(vertex: Vertex, position: Coordinate): GraphNode {
   vertex.arcsByNext ??= new Map();
-  vertex.node ??= { position, outgoingArcs: [], isViewpoint: false };
+  vertex.node ??= { position, outgoingArcs: [], isViewpoint: false, stamp: 0 };
   return vertex.node;
 }
 
@@ -109,6 +113,7 @@ function addEdge(edges: Edge[], line: Coordinate[], vertices: Vertex[]): Arc {
     line,
     lengthM,
     bendM,
+    turnCount: countJunctionTurns(line),
     overlaps: [],
   };
   edges.push(edge);
@@ -125,7 +130,7 @@ function addEdge(edges: Edge[], line: Coordinate[], vertices: Vertex[]): Arc {
       isReversed: first > 0,
       startBearing: measureBearing(line[first], line[second]),
       endBearing: measureBearing(line[penultimate], line[final]),
-      isDriven: false,
+      access: 'unknown',
     } as Arc;
     arc.from.outgoingArcs.push(arc);
     vertices[first].arcsByNext!.set(vertices[second], arc);
@@ -159,7 +164,7 @@ function convertToWalk(
             line.slice(index, endIndex + 1),
             vertices.slice(index, endIndex + 1),
           );
-        arc.isDriven = true;
+        arc.access = 'allowed';
         arcs.push(arc);
       }
       index = endIndex;
@@ -191,6 +196,10 @@ export async function buildRoadGraph(
   return graph;
 }
 
+export function getArcLine({ edge, isReversed }: Arc): Coordinate[] {
+  return isReversed ? edge.line.toReversed() : edge.line;
+}
+
 /** Stops become anchors, and so does the first visit of each viewpoint. */
 export function convertToPath({ start, legs }: Walk): Path {
   const path: Path = {
@@ -200,8 +209,9 @@ export function convertToPath({ start, legs }: Walk): Path {
   const { line, anchors } = path;
   const visitedViewpoints = new Set<GraphNode>();
   for (const leg of legs) {
-    for (const { edge, isReversed, to } of leg) {
-      const arcLine = isReversed ? edge.line.toReversed() : edge.line;
+    for (const arc of leg) {
+      const { to } = arc;
+      const arcLine = getArcLine(arc);
       for (let index = 1; index < arcLine.length; index++)
         line.push(arcLine[index]);
       if (to.isViewpoint && !visitedViewpoints.has(to)) {

@@ -1,12 +1,21 @@
-import type { Random } from './random';
+import type { Random } from '../random';
 import type { Arc, GraphNode, Walk } from './roadGraph';
 
+/** Scoring an edit that leaves the walk farther than this from the target would be wasted. */
+const MAX_DISTANCE_ERROR = 0.2;
 const MAX_BRANCH_ARC_COUNT = 40;
 /** The chance that a branch that meets the leg crosses it and goes on. */
 const CROSSING_PROBABILITY = 0.25;
 
 function pickRandom<Item>(items: readonly Item[], random: Random): Item {
   return items[Math.floor(random() * items.length)];
+}
+
+function sumLengthsM(arcs: readonly Arc[]): number {
+  let lengthM = 0;
+  for (let index = 0; index < arcs.length; index++)
+    lengthM += arcs[index].edge.lengthM;
+  return lengthM;
 }
 
 function reverseArcs(arcs: readonly Arc[]): Arc[] {
@@ -42,6 +51,7 @@ interface IndexedLeg {
   arcs: Arc[];
   nodes: GraphNode[];
   positionsByNode: Map<GraphNode, number[]>;
+  lengthM: number;
 }
 
 function indexLeg(arcs: Arc[], start: GraphNode): IndexedLeg {
@@ -52,7 +62,7 @@ function indexLeg(arcs: Arc[], start: GraphNode): IndexedLeg {
     if (positions) positions.push(position);
     else positionsByNode.set(node, [position]);
   });
-  return { arcs, nodes, positionsByNode };
+  return { arcs, nodes, positionsByNode, lengthM: sumLengthsM(arcs) };
 }
 
 /** Puts `branch`, which leads from one position of the leg to another, in place of the arcs between them. */
@@ -148,6 +158,7 @@ function editClosedPart(
  */
 export function createEditProposer(
   walk: Walk,
+  targetM: number,
   random: Random,
 ): () => Walk | null {
   let legStart = walk.start;
@@ -160,6 +171,8 @@ export function createEditProposer(
     (count, { nodes }) => count + nodes.length,
     0,
   );
+  const errorM = legs.reduce((sumM, { lengthM }) => sumM + lengthM, -targetM);
+  const maxErrorM = Math.max(Math.abs(errorM), targetM * MAX_DISTANCE_ERROR);
 
   return () => {
     let position = Math.floor(random() * positionCount);
@@ -170,13 +183,13 @@ export function createEditProposer(
     const arcs =
       (random() < 0.5 && editClosedPart(leg, position, random)) ||
       growBranch(leg, position, random);
-    return (
-      arcs && {
-        start: walk.start,
-        legs: walk.legs.map((other, index) =>
-          index === legIndex ? arcs : other,
-        ),
-      }
-    );
+    if (!arcs || Math.abs(errorM - leg.lengthM + sumLengthsM(arcs)) > maxErrorM)
+      return null;
+    return {
+      start: walk.start,
+      legs: walk.legs.map((other, index) =>
+        index === legIndex ? arcs : other,
+      ),
+    };
   };
 }

@@ -1,14 +1,16 @@
-import type { Arc, GraphNode, RoadGraph, Walk } from './roadGraph';
-import { computeCentroid, type RouteFeatures } from './routeCost';
+import { normalizeDegrees } from 'domain/geometry/coordinate';
 
-const MIN_TURN_DEGREES = 50;
+import { JUNCTION_TURN_BEND_M, type RouteFeatures } from '../routeCost';
+import { MIN_JUNCTION_TURN_DEGREES } from '../routeQuality';
+import type { Arc, Edge, GraphNode, RoadGraph, Walk } from './roadGraph';
+
 /** Lower than on a finished line, because the router refuses most junction turns this sharp. */
 const MIN_U_TURN_DEGREES = 155;
 
 export type MeasureWalk = (walk: Walk) => RouteFeatures;
 
 /** The change of heading from one arc to the next, from 0 to 180 degrees. */
-export function measureTurnDegrees(arriving: Arc, leaving: Arc): number {
+function measureTurnDegrees(arriving: Arc, leaving: Arc): number {
   const difference = Math.abs(leaving.startBearing - arriving.endBearing);
   return difference > 180 ? 360 - difference : difference;
 }
@@ -17,20 +19,34 @@ export function measureTurnDegrees(arriving: Arc, leaving: Arc): number {
 export function createWalkMeasurer(
   { edges }: RoadGraph,
   roadArcs: readonly Arc[],
-  needsCentroid: boolean,
 ): MeasureWalk {
   const roadM = roadArcs.reduce((sumM, { edge }) => sumM + edge.lengthM, 0);
   // An edge belongs to the walk being measured when it holds that walk's stamp, so nothing is cleared between walks.
   const stamps = new Uint32Array(edges.length);
   let stamp = 0;
 
+  const measureOverlapM = ({ overlaps }: Edge): number => {
+    let overlapM = 0;
+    for (const { edge, lengthM } of overlaps) {
+      if (stamps[edge.index] === stamp) overlapM += lengthM;
+    }
+    return overlapM;
+  };
+
+  // One pass with no call per feature, because this runs thousands of times without a JIT.
   return ({ start, legs }) => {
     stamp++;
+    const origin = start.position;
+    let latMoment = 0;
+    let lngMoment = 0;
     let distanceM = 0;
     let retracedM = 0;
-    let undrivenM = 0;
+    let unknownM = 0;
+    let declinedM = 0;
+    let returnCount = 0;
     let bendM = 0;
     let turnCount = 0;
+    let nodeTurnCount = 0;
     let uTurnCount = 0;
     const viewpoints: GraphNode[] = [];
 
@@ -38,23 +54,22 @@ export function createWalkMeasurer(
       for (let index = 0; index < leg.length; index++) {
         const arc = leg[index];
         const { edge, from } = arc;
-        const { lengthM, overlaps } = edge;
+        const { lengthM, line } = edge;
+        const middle = line[line.length >> 1];
+        latMoment += (middle.lat - origin.lat) * lengthM;
+        lngMoment += normalizeDegrees(middle.lng - origin.lng) * lengthM;
         distanceM += lengthM;
         bendM += edge.bendM;
-        if (!arc.isDriven) undrivenM += lengthM;
+        turnCount += edge.turnCount;
+        if (arc.access === 'unknown') unknownM += lengthM;
+        else if (arc.access === 'declined') declinedM += lengthM;
+        from.stamp = stamp;
 
         if (stamps[edge.index] === stamp) retracedM += lengthM;
         else {
-          for (
-            let overlapIndex = 0;
-            overlapIndex < overlaps.length;
-            overlapIndex++
-          ) {
-            const overlap = overlaps[overlapIndex];
-            if (stamps[overlap.edge.index] === stamp)
-              retracedM += overlap.lengthM;
-          }
           stamps[edge.index] = stamp;
+          if (edge.overlaps.length > 0) retracedM += measureOverlapM(edge);
+          if (arc.to.stamp === stamp) returnCount++;
         }
 
         if (from.isViewpoint) {
@@ -62,7 +77,7 @@ export function createWalkMeasurer(
         } else if (index > 0) {
           const turnDegrees = measureTurnDegrees(leg[index - 1], arc);
           if (turnDegrees >= MIN_U_TURN_DEGREES) uTurnCount++;
-          else if (turnDegrees >= MIN_TURN_DEGREES) turnCount++;
+          else if (turnDegrees >= MIN_JUNCTION_TURN_DEGREES) nodeTurnCount++;
         }
       }
     }
@@ -77,17 +92,18 @@ export function createWalkMeasurer(
       distanceM,
       retracedShare: retracedM / lengthM,
       uTurnCount,
-      curvatureScore: (bendM * 1000) / lengthM,
-      centroid: needsCentroid
-        ? computeCentroid([
-            start.position,
-            ...legs.flat().map(({ to }) => to.position),
-          ])
-        : start.position,
+      curvatureScore:
+        ((bendM + nodeTurnCount * JUNCTION_TURN_BEND_M) * 1000) / lengthM,
+      centroid: {
+        lat: origin.lat + latMoment / lengthM,
+        lng: normalizeDegrees(origin.lng + lngMoment / lengthM),
+      },
       viewpointCount: viewpoints.length,
       missedRoadShare: missedRoadM / Math.max(1, roadM),
-      turnCount,
-      undrivenShare: undrivenM / lengthM,
+      turnCount: turnCount + nodeTurnCount,
+      returnCount,
+      unknownAccessShare: unknownM / lengthM,
+      declinedAccessShare: declinedM / lengthM,
     };
   };
 }
