@@ -10,7 +10,7 @@ import type { RouteListItem } from 'services/storage/routeRows';
 import { spacing } from 'theme';
 
 import { describeRouteFigures, describeRouteOrigin } from './describeRoute';
-import { RouteSummary } from './RouteSummary';
+import { RouteThumbnailRow } from './RouteThumbnailRow';
 import { SwipeToDelete } from './SwipeToDelete';
 
 interface Props {
@@ -37,7 +37,7 @@ export function SavedRouteRow({
           onPress={() => onOpen(route.id)}
           style={styles.summary}
         >
-          <RouteSummary
+          <RouteThumbnailRow
             thumbnail={route.thumbnail}
             name={route.name}
             caption={origin}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Sheet } from 'components/feedback/Sheet';
 import { describeRouteFigures } from 'components/library/describeRoute';
-import { RouteSummary } from 'components/library/RouteSummary';
+import { RouteThumbnailRow } from 'components/library/RouteThumbnailRow';
 import { AppText } from 'components/ui/AppText';
 import { Banner } from 'components/ui/Banner';
 import { Button } from 'components/ui/Button';
@@ -43,7 +43,7 @@ export function ShareSheet({
   return (
     <Sheet title={t('sharing.shareLink')} onDismiss={() => onClose(null)}>
       <Card style={styles.summary}>
-        <RouteSummary
+        <RouteThumbnailRow
           thumbnail={encodeThumbnail(route.segments)}
           name={route.name}
           figures={describeRouteFigures(route, formatter)}
