@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { describeRouteFigures } from 'components/library/describeRoute';
-import { RouteSummary } from 'components/library/RouteSummary';
+import { RouteThumbnailRow } from 'components/library/RouteThumbnailRow';
 import { Card } from 'components/ui/Card';
 import { Icon } from 'components/ui/Icon';
 import { Touchable } from 'components/ui/Touchable';
@@ -39,7 +39,7 @@ export function SelectableRouteRow({
         style={styles.row}
       >
         <View style={styles.summary}>
-          <RouteSummary
+          <RouteThumbnailRow
             thumbnail={encodeThumbnail(decodePath(route))}
             name={route.name}
             caption={gaps}
