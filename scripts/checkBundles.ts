@@ -19,13 +19,13 @@ function exportBundles(projectRoot: string, outputName: string): string {
     [
       require.resolve('expo/bin/cli'),
       'export',
-      projectRoot,
       ...platformOptions,
       '--source-maps',
       '--output-dir',
       outputDirectory,
     ],
     {
+      cwd: projectRoot,
       env: {
         ...process.env,
         ...parseEnv(readFileSync('config/check.env', 'utf8')),

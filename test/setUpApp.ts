@@ -16,3 +16,9 @@ Object.defineProperty(globalThis, 'TextDecoder', {
   value: TextDecoder,
   configurable: true,
 });
+
+// Jest loads this component precompiled, without worklets. test/browser/librarySwipe.spec.ts covers the swipe.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => ({
+  __esModule: true,
+  default: ({ children }) => children,
+}));

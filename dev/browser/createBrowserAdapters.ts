@@ -13,6 +13,7 @@ import {
   createFakeAdapters,
   type FakeAdapters,
 } from '../fakes/createFakeAdapters';
+import { createFakeClock, type FakeClock } from '../fakes/fakeClock';
 import { createFakeLinks, type FakeLinks } from '../fakes/fakeLinks';
 import { createFakeSystem } from '../fakes/fakeSystem';
 import { createSqlJsDatabaseFile } from '../fakes/sqlJsDatabaseFile';
@@ -24,6 +25,23 @@ export type BrowserAdapters = Omit<FakeAdapters, 'gpxFiles'> & {
 };
 
 const DATABASE_KEY = 'database';
+const CLOCK_OFFSET_KEY = 'clockOffsetMs';
+
+/** A simulated drive runs the clock ahead, and a reload must not turn it back. */
+function createPersistentClock(): FakeClock {
+  const clock = createFakeClock();
+  clock.advance(Number(localStorage.getItem(CLOCK_OFFSET_KEY)));
+  return {
+    ...clock,
+    advance(durationMs) {
+      clock.advance(durationMs);
+      localStorage.setItem(
+        CLOCK_OFFSET_KEY,
+        String(clock.getTime() - Date.now()),
+      );
+    },
+  };
+}
 
 /** The fake's record of calls, plus the browser's clipboard, tabs and address bar. */
 function createBrowserLinks(): FakeLinks {
@@ -52,6 +70,7 @@ function createBrowserLinks(): FakeLinks {
 
 export function createBrowserAdapters(): BrowserAdapters {
   const fakes = createFakeAdapters({
+    clock: createPersistentClock(),
     providers: selectProviders(),
     keyValueStore: {
       getItem: async (key) => localStorage.getItem(key),

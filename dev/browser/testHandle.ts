@@ -1,5 +1,6 @@
 import type { AppRuntime } from 'createAppRuntime';
 import type { PlanId } from 'domain/tiers/entitlement';
+import { createValhallaRouter } from 'services/adapters/valhallaRouter';
 import { verifyEntitlement } from 'store/actions/entitlementActions';
 import { storageApi } from 'store/queries/storageApi';
 
@@ -21,6 +22,8 @@ export function exposeTestHandle(
       services,
       store,
       refreshQueries,
+      connectRouter: (baseUrl: string) =>
+        void Object.assign(adapters.router, createValhallaRouter({ baseUrl })),
       loadSampleDrives: () => loadSampleDrives(services).then(refreshQueries),
       setOwnedPlan: (planId: PlanId | null) =>
         adapters.billing

@@ -5,7 +5,7 @@ import { DriveDetailScreen } from 'screens/drives/DriveDetailScreen';
 import { MemoryViewerScreen } from 'screens/drives/MemoryViewerScreen';
 import { GpxImportScreen } from 'screens/gpxImport/GpxImportScreen';
 import { RouteDetailScreen } from 'screens/library/RouteDetailScreen';
-import { SharedRouteScreen } from 'screens/library/SharedRouteScreen';
+import { SharedRoutePreviewScreen } from 'screens/library/SharedRoutePreviewScreen';
 import { AddMemoryScreen } from 'screens/memories/AddMemoryScreen';
 import { PreviewScreen } from 'screens/preview/PreviewScreen';
 import { ProScreen } from 'screens/pro/ProScreen';
@@ -23,7 +23,7 @@ export function AppStack(): ReactElement {
       <Stack.Screen name='RoadDetail' component={RoadDetailScreen} />
       <Stack.Screen name='Preview' component={PreviewScreen} />
       <Stack.Screen name='RouteDetail' component={RouteDetailScreen} />
-      <Stack.Screen name='SharedRoute' component={SharedRouteScreen} />
+      <Stack.Screen name='SharedRoute' component={SharedRoutePreviewScreen} />
       <Stack.Screen name='GpxImport' component={GpxImportScreen} />
       <Stack.Screen name='DriveDetail' component={DriveDetailScreen} />
       <Stack.Screen name='AddMemory' component={AddMemoryScreen} />

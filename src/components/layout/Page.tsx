@@ -47,5 +47,5 @@ export function Page({
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.background },
   bar: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
-  barTitle: { flex: 1 },
+  barTitle: { flex: 1, marginRight: spacing.sm },
 });

@@ -11,6 +11,7 @@ import { useProGate } from 'hooks/pro/useProGate';
 import type { StackParams } from 'navigators/routeParams';
 import type { Services } from 'services/createServices';
 import { importGpxFile } from 'services/gpx/importGpxFile';
+import { yieldToInterface } from 'services/yieldToInterface';
 
 type ImportRequest = StackParams['GpxImport'];
 
@@ -77,7 +78,7 @@ export function useGpxImport(request: ImportRequest): GpxImport {
     loadRoutes(services, request, {
       signal: controller.signal,
       onProgress: (fraction) => setState({ status: 'reading', fraction }),
-      yieldToInterface: () => new Promise((resolve) => setTimeout(resolve)),
+      yieldToInterface,
     })
       .then(
         (routes) => setState({ status: 'ready', routes }),
