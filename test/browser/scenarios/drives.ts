@@ -28,7 +28,8 @@ async function loadSamples(app) {
 
 async function dragSpeedChart(page) {
   const chart = page.getByRole('slider', { name: 'Speed' });
-  await chart.scrollIntoViewIfNeeded();
+  // Hovering waits until no toast covers the chart.
+  await chart.hover();
   const { x, y, width, height } = await chart.boundingBox();
   await page.mouse.move(x + width * 0.2, y + height / 2);
   await page.mouse.down();
