@@ -21,6 +21,12 @@ const BEND_WAVES = [
   { wavelengthM: 290, amplitudeM: 55, windingExponent: 2 },
 ];
 
+/** No road strays farther than this from the straight line between its junctions. */
+export const MAX_CHORD_OFFSET_M = BEND_WAVES.reduce(
+  (sumM, { amplitudeM }) => sumM + amplitudeM,
+  0,
+);
+
 export interface Junction extends Coordinate {
   row: number;
   column: number;
@@ -86,6 +92,7 @@ function getOrCreate<Key, Value>(
 export function createRoadLattice(): RoadLattice {
   const junctions = new Map<string, Junction>();
   const ownedRoads = new Map<Junction, FakeRoad[]>();
+  const incidentRoads = new Map<Junction, FakeRoad[]>();
   const lines = new Map<FakeRoad, Coordinate[]>();
 
   const getJunction = (row: number, column: number): Junction =>
@@ -131,8 +138,10 @@ export function createRoadLattice(): RoadLattice {
 
   return {
     listRoads: (junction) =>
-      listRoadsInBlock(junction.row, junction.column, [-1, 0]).filter(
-        ({ from, to }) => from === junction || to === junction,
+      getOrCreate(incidentRoads, junction, () =>
+        listRoadsInBlock(junction.row, junction.column, [-1, 0]).filter(
+          ({ from, to }) => from === junction || to === junction,
+        ),
       ),
     listRoadsNear: ({ lat, lng }) =>
       listRoadsInBlock(

@@ -1,7 +1,7 @@
 import FlatQueue from 'flatqueue';
 
 import type { Coordinate } from 'domain/geometry/coordinate';
-import { measureDistanceM } from 'domain/geometry/geodesy';
+import { measureDistanceM, projectOntoEdge } from 'domain/geometry/geodesy';
 import { measureLineLengthM } from 'domain/geometry/line';
 import { joinLegs } from 'domain/routing/joinLegs';
 import { ProviderError } from 'domain/routing/providerError';
@@ -14,6 +14,7 @@ import type { Router } from 'services/interfaces/router';
 
 import {
   createRoadLattice,
+  MAX_CHORD_OFFSET_M,
   type FakeRoad,
   type Junction,
   type RoadLattice,
@@ -33,21 +34,28 @@ interface Snap {
   accessLine: Coordinate[];
 }
 
+/** A junction that the search has reached, and the road that it came by. */
+interface Label {
+  junction: Junction;
+  costM: number;
+  previous?: Label;
+  road?: FakeRoad;
+}
+
 function snapPoint(lattice: RoadLattice, point: RequestPoint): Snap {
-  const roads = lattice.listRoadsNear(point);
-  const lngScale = Math.cos((point.lat * Math.PI) / 180);
-  let nearest = { road: roads[0], vertexIndex: 0, squaredDegrees: Infinity };
-  for (const road of roads) {
-    lattice.getLine(road).forEach(({ lat, lng }, vertexIndex) => {
-      const squaredDegrees =
-        (lat - point.lat) ** 2 + ((lng - point.lng) * lngScale) ** 2;
-      if (squaredDegrees < nearest.squaredDegrees) {
-        nearest = { road, vertexIndex, squaredDegrees };
-      }
+  const chords = lattice
+    .listRoadsNear(point)
+    .map((road) => ({ road, ...projectOntoEdge(point, road.from, road.to) }))
+    .sort((first, second) => first.distanceM - second.distanceM);
+  let nearest = { road: chords[0].road, vertexIndex: 0, offsetM: Infinity };
+  for (const { road, distanceM } of chords) {
+    if (distanceM - MAX_CHORD_OFFSET_M > nearest.offsetM) break;
+    lattice.getLine(road).forEach((vertex, vertexIndex) => {
+      const offsetM = measureDistanceM(point, vertex);
+      if (offsetM < nearest.offsetM) nearest = { road, vertexIndex, offsetM };
     });
   }
-  const { road, vertexIndex } = nearest;
-  const offsetM = measureDistanceM(point, lattice.getLine(road)[vertexIndex]);
+  const { road, vertexIndex, offsetM } = nearest;
   const needsAccess =
     ['stop', 'viewpoint'].includes(point.role) &&
     offsetM > MAX_ON_ROAD_DISTANCE_M;
@@ -89,12 +97,6 @@ function findLeg(
     );
   }
 
-  type Label = {
-    junction: Junction;
-    costM: number;
-    previous?: Label;
-    road?: FakeRoad;
-  };
   const goal = destinationLine[destination.vertexIndex];
   const queue = new FlatQueue<Label>();
   const enqueueLabel = (label: Label): void =>

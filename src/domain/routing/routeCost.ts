@@ -5,9 +5,9 @@ import { COMPASS_BEARINGS, type Twistiness } from './routePlan';
 import { MAX_CLEAN_RETRACED_SHARE } from './routeQuality';
 import type { SearchContext } from './searchContext';
 
-/** For scale: retracing 5% of the route costs 0.1, as does missing the distance by 6%. */
+/** For scale: retracing 5% of the route costs 0.1, as does missing the distance by 4.5%. */
 const WEIGHTS = {
-  distanceError: 2,
+  distanceError: 4,
   excessDistanceError: 20,
   retracedShare: 2,
   uncleanRoute: 0.7,
@@ -35,7 +35,7 @@ export const JUNCTION_TURN_BEND_M = 50;
 const CURVATURE_OFFSET = 20;
 
 /** No detour is worth making to correct a smaller error. */
-const NEGLIGIBLE_DISTANCE_ERROR = 0.01;
+const NEGLIGIBLE_DISTANCE_ERROR = 0.02;
 /** Past this distance error the cost rises steeply, which leaves a margin inside the tolerance. */
 const COMFORTABLE_DISTANCE_ERROR = 0.1;
 const RETRACED_SHARE_MARGIN = 0.01;

@@ -2,10 +2,14 @@ import type { Random } from '../random';
 import type { Arc, GraphNode, Walk } from './roadGraph';
 
 /** Scoring an edit that leaves the walk farther than this from the target would be wasted. */
-const MAX_DISTANCE_ERROR = 0.2;
+const MAX_DISTANCE_ERROR = 0.15;
 const MAX_BRANCH_ARC_COUNT = 40;
 /** The chance that a branch that meets the leg crosses it and goes on. */
 const CROSSING_PROBABILITY = 0.25;
+/** Many branches reach a dead end and few spurs are accepted, so most are not worth scoring. */
+const SPUR_PROBABILITY = 0.2;
+const CLOSED_PART_PROBABILITY = 0.5;
+const REVERSAL_PROBABILITY = 0.3;
 
 function pickRandom<Item>(items: readonly Item[], random: Random): Item {
   return items[Math.floor(random() * items.length)];
@@ -121,12 +125,15 @@ function growBranch(
     branchNodes.push(arc.to);
     arc = pickArc(arc.to, arc.opposite, undefined, random);
   }
-  return replaceBetween(
-    arcs,
-    position,
-    position,
-    branch.concat(reverseArcs(branch)),
-  );
+  const isViewpoint = branch[branch.length - 1].to.isViewpoint;
+  return isViewpoint || random() < SPUR_PROBABILITY
+    ? replaceBetween(
+        arcs,
+        position,
+        position,
+        branch.concat(reverseArcs(branch)),
+      )
+    : null;
 }
 
 /** Removes or reverses a closed part of the leg that starts or ends at `position`. */
@@ -148,7 +155,7 @@ function editClosedPart(
     arcs,
     from,
     to,
-    random() < 0.3 ? reverseArcs(arcs.slice(from, to)) : [],
+    random() < REVERSAL_PROBABILITY ? reverseArcs(arcs.slice(from, to)) : [],
   );
 }
 
@@ -177,14 +184,17 @@ export function createEditProposer(
   return () => {
     let position = Math.floor(random() * positionCount);
     let legIndex = 0;
-    while (position >= legs[legIndex].nodes.length)
+    while (position >= legs[legIndex].nodes.length) {
       position -= legs[legIndex++].nodes.length;
+    }
     const leg = legs[legIndex];
     const arcs =
-      (random() < 0.5 && editClosedPart(leg, position, random)) ||
+      (random() < CLOSED_PART_PROBABILITY &&
+        editClosedPart(leg, position, random)) ||
       growBranch(leg, position, random);
-    if (!arcs || Math.abs(errorM - leg.lengthM + sumLengthsM(arcs)) > maxErrorM)
-      return null;
+    if (!arcs) return null;
+    const editedErrorM = errorM - leg.lengthM + sumLengthsM(arcs);
+    if (Math.abs(editedErrorM) > maxErrorM) return null;
     return {
       start: walk.start,
       legs: walk.legs.map((other, index) =>
