@@ -67,9 +67,9 @@
       <details>
         <summary>How do I share a route without showing where I live?</summary>
         <p>
-          When a route starts at your location or at an address, Share link
-          offers to hide the start. Everything within about 500 m (a third of a
-          mile) of it is left out of the link.
+          Tap Share link and keep Hide where it starts selected. Everything
+          within about 500 m (a third of a mile) of the start is left out of the
+          link.
         </p>
       </details>
       <details>

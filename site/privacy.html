@@ -87,9 +87,10 @@
         a link cannot be taken back.
       </p>
       <p>
-        For a route that starts at your location or at an address, you can hide
-        the start. Every part within a zone of about 500 m is then left out. The
-        zone is not centred on the start, but it still shows the neighbourhood.
+        For a route that you planned, recorded or imported, the start is hidden
+        unless you choose the whole route or it starts on a Road Book road.
+        Every part within a zone of about 500 m is then left out. The zone is
+        not centred on the start, but it still shows the neighbourhood.
       </p>
       <h2>Device backups</h2>
       <p>
@@ -107,7 +108,7 @@
       </p>
       <h2>Deleting your data</h2>
       <p>
-        The data reset in Settings removes your routes, drives, memories,
+        Erase all data, in Settings, removes your routes, drives, memories,
         photos, videos and exported files. Copies in backups, and links or files
         that you have shared, are not affected.
       </p>

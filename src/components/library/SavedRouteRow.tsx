@@ -31,26 +31,29 @@ export function SavedRouteRow({
   const origin = describeRouteOrigin(route, t);
   return (
     <SwipeToDelete onDelete={() => onDelete(route.id)}>
-      <Card style={styles.card}>
-        <Touchable
-          aria-label={`${route.name}, ${figures}, ${origin}`}
-          onPress={() => onOpen(route.id)}
-          style={styles.summary}
-        >
-          <RouteThumbnailRow
-            thumbnail={route.thumbnail}
-            name={route.name}
-            caption={origin}
-            figures={figures}
+      {(isSwiping) => (
+        <Card style={styles.card}>
+          <Touchable
+            aria-label={`${route.name}, ${figures}, ${origin}`}
+            onPress={isSwiping ? undefined : () => onOpen(route.id)}
+            style={styles.summary}
+          >
+            <RouteThumbnailRow
+              thumbnail={route.thumbnail}
+              name={route.name}
+              caption={origin}
+              figures={figures}
+            />
+          </Touchable>
+          <IconButton
+            icon='ellipsis-vertical'
+            color='textSecondary'
+            label={t('library.moreActions', { name: route.name })}
+            isDisabled={isSwiping}
+            onPress={() => onOpenMenu(route)}
           />
-        </Touchable>
-        <IconButton
-          icon='ellipsis-vertical'
-          color='textSecondary'
-          label={t('library.moreActions', { name: route.name })}
-          onPress={() => onOpenMenu(route)}
-        />
-      </Card>
+        </Card>
+      )}
     </SwipeToDelete>
   );
 }

@@ -17,7 +17,8 @@ const RIGHT_SWIPE_OFFSET = 10_000;
 interface Props {
   /** Resolves with false when the row stays; it then slides back. */
   onDelete: () => Promise<boolean>;
-  children: ReactNode;
+  /** The end of a swipe can also arrive as a press, which the row must ignore while `isSwiping`. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 function DeleteBackground(): ReactElement {
@@ -52,15 +53,13 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
       onSwipeableClose={() => setIsSwiping(false)}
       containerStyle={styles.container}
     >
-      <View style={isSwiping && styles.swiping}>{children}</View>
+      {children(isSwiping)}
     </ReanimatedSwipeable>
   );
 }
 
 const styles = StyleSheet.create({
   container: { borderRadius: radius.lg },
-  // A row that is sliding away must not open its route.
-  swiping: { pointerEvents: 'none' },
   background: {
     flex: 1,
     flexDirection: 'row',

@@ -127,3 +127,17 @@ describe('Paste link', () => {
     expect(await screen.findByText('Transfăgărășan 🏍️')).toBeVisible();
   });
 });
+
+it('gains an eleventh planned route after a purchase from the Pro prompt', async () => {
+  await renderLibrary(buildNumberedRoutes(10));
+  await openMenuEntry('Plan');
+  await press(/^Generate/);
+  await press('Save');
+  await press('See Pro plans');
+  await press(/^Continue with/);
+  await press('Save');
+  await screen.findByRole('button', { name: 'Saved' });
+  await press('Back');
+  await openMenuEntry('Library');
+  expect(await screen.findByText('11 saved routes')).toBeVisible();
+});

@@ -35,6 +35,15 @@ test('library', async ({ app, page }) => {
   await app.capture('library-no-match');
 });
 
+test('library in miles with Pro', async ({ app }) => {
+  await seedRoutes(app);
+  await app.control(({ setOwnedPlan }) => setOwnedPlan('lifetime'));
+  await app.openMenuEntry('Settings');
+  await app.press(/^mi(les)?$/i, 'radio');
+  await app.openMenuEntry('Library');
+  await app.capture('library-miles');
+});
+
 test('library that fails to load', async ({ app }) => {
   await app.openMenuEntry('Library');
   await app.control(({ adapters, refreshQueries }) => {

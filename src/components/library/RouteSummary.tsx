@@ -1,1 +1,0 @@
-export { RouteThumbnailRow as RouteSummary } from './RouteThumbnailRow';

@@ -1,1 +1,0 @@
-export { SharedRoutePreviewScreen as SharedRouteScreen } from './SharedRoutePreviewScreen';
