@@ -94,6 +94,8 @@ const styles = StyleSheet.create({
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   sheet: {
     flexShrink: 1,
+    borderTopWidth: 1,
+    borderColor: colors.surfaceVariant,
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
     backgroundColor: colors.background,

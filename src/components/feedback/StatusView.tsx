@@ -15,6 +15,8 @@ interface Props {
   icon?: IconGlyph;
   action?: LabelledAction;
   secondaryAction?: LabelledAction;
+  /** Sized for gloves. */
+  isLarge?: boolean;
 }
 
 /** The one look for loading, empty and error states. It fills and centres in the free space. */
@@ -25,6 +27,7 @@ export function StatusView({
   icon = 'alert-circle-outline',
   action,
   secondaryAction,
+  isLarge,
 }: Props): ReactElement {
   return (
     <View style={styles.container} aria-live='polite'>
@@ -48,8 +51,10 @@ export function StatusView({
         )}
       </View>
       <View style={styles.actions}>
-        {action && <Button {...action} />}
-        {secondaryAction && <Button {...secondaryAction} variant='text' />}
+        {action && <Button {...action} isLarge={isLarge} />}
+        {secondaryAction && (
+          <Button {...secondaryAction} variant='text' isLarge={isLarge} />
+        )}
       </View>
     </View>
   );

@@ -45,6 +45,8 @@ function ToastCard({ tone, message, action }: ToastContent): ReactElement {
         <Button
           variant='text'
           label={action.label}
+          // The toast claims a touch as a swipe once it moves by 2 points.
+          isCancelable={false}
           onPress={() => {
             Toast.hide();
             action.onPress();
@@ -64,15 +66,23 @@ export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   // The offset clears a screen's main button.
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position='bottom'
-      bottomOffset={insets.bottom + sizes.button + spacing.xl}
-    />
+    <View style={styles.host}>
+      <Toast
+        config={TOAST_CONFIG}
+        position='bottom'
+        bottomOffset={insets.bottom + sizes.button + spacing.xl}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // A hidden toast lies below the screen, where it must not extend its parent.
+  host: {
+    ...StyleSheet.absoluteFill,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   card: {
     alignSelf: 'stretch',
     flexDirection: 'row',

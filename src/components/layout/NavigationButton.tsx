@@ -9,23 +9,25 @@ export type NavigationKind = 'menu' | 'back';
 interface Props {
   kind: NavigationKind;
   isFloating?: boolean;
+  /** Sized for gloves. */
+  isLarge?: boolean;
 }
 
-export function NavigationButton({ kind, isFloating }: Props): ReactElement {
+export function NavigationButton({ kind, ...lookProps }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return kind === 'menu' ? (
     <IconButton
       icon='menu'
       label={t('common.openMenu')}
-      isFloating={isFloating}
+      {...lookProps}
       onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
     />
   ) : (
     <IconButton
       icon='arrow-back'
       label={t('common.back')}
-      isFloating={isFloating}
+      {...lookProps}
       onPress={() => navigation.goBack()}
     />
   );

@@ -14,12 +14,15 @@ interface Props extends PageBodyProps {
   barTitle?: string;
   /** Controls at the end of the bar. */
   actions?: ReactNode;
+  /** Sizes the navigation button for gloves. */
+  isLarge?: boolean;
 }
 
 export function Page({
   navigationKind,
   barTitle,
   actions,
+  isLarge,
   ...bodyProps
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
@@ -29,7 +32,7 @@ export function Page({
       style={[styles.page, { paddingTop: insets.top }]}
     >
       <View style={styles.bar}>
-        <NavigationButton kind={navigationKind} />
+        <NavigationButton kind={navigationKind} isLarge={isLarge} />
         <View style={styles.barTitle}>
           {barTitle && (
             <AppText role='heading' variant='title' numberOfLines={1}>

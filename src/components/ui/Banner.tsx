@@ -14,6 +14,8 @@ interface Props {
   title: string;
   message?: string;
   action?: LabelledAction;
+  /** Sized for gloves. */
+  isLarge?: boolean;
 }
 
 export function Banner({
@@ -22,6 +24,7 @@ export function Banner({
   title,
   message,
   action,
+  isLarge,
 }: Props): ReactElement {
   const { content, container } = TONES[tone];
   return (
@@ -40,7 +43,7 @@ export function Banner({
         <Touchable
           aria-label={action.label}
           onPress={action.onPress}
-          style={styles.action}
+          style={[styles.action, isLarge && styles.largeAction]}
         >
           <AppText variant='label' isCentered style={styles.actionLabel}>
             {action.label}
@@ -67,5 +70,6 @@ const styles = StyleSheet.create({
     maxWidth: '32%',
     justifyContent: 'center',
   },
+  largeAction: { minHeight: sizes.gloveTarget, minWidth: sizes.gloveTarget },
   actionLabel: { textDecorationLine: 'underline' },
 });

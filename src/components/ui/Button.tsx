@@ -25,6 +25,8 @@ interface Props {
   isLarge?: boolean;
   isBusy?: boolean;
   isDisabled?: boolean;
+  /** False keeps the press when a parent's swipe handler claims the touch. */
+  isCancelable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -63,6 +65,7 @@ export function Button({
   isLarge,
   isBusy,
   isDisabled,
+  isCancelable,
   style,
 }: Props): ReactElement {
   const { content, fill, pressedFill } = VARIANTS[variant];
@@ -72,6 +75,7 @@ export function Button({
       aria-label={detail ? `${label}, ${detail}` : label}
       aria-busy={isBusy}
       disabled={isDisabled}
+      cancelable={isCancelable}
       onPress={isBusy ? undefined : onPress}
       style={[
         styles.button,

@@ -13,6 +13,8 @@ interface Props {
   color?: ColorToken;
   /** Raised on a disc, for use over a map or a photo. */
   isFloating?: boolean;
+  /** Sized for gloves. */
+  isLarge?: boolean;
   isDisabled?: boolean;
 }
 
@@ -22,6 +24,7 @@ export function IconButton({
   onPress,
   color,
   isFloating,
+  isLarge,
   isDisabled,
 }: Props): ReactElement {
   return (
@@ -29,7 +32,11 @@ export function IconButton({
       aria-label={label}
       onPress={onPress}
       disabled={isDisabled}
-      style={[styles.button, isFloating && styles.floating]}
+      style={[
+        styles.button,
+        isLarge && styles.large,
+        isFloating && styles.floating,
+      ]}
       pressedStyle={styles.pressed}
     >
       <Icon name={icon} size={22} color={color} />
@@ -45,6 +52,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  large: { width: sizes.gloveTarget, height: sizes.gloveTarget },
   floating: { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
   pressed: { backgroundColor: colors.outlineVariant },
 });

@@ -1,5 +1,11 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
 
 import { colors, radius, sizes, spacing, typography } from 'theme';
 
@@ -16,6 +22,11 @@ export function TextField({
   style,
   ...inputProps
 }: Props): ReactElement {
+  // Neither platform speaks a view with the alert role when it appears.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   return (
     <View style={styles.field}>
       <AppText variant='label' color='textSecondary' aria-hidden>
@@ -47,7 +58,9 @@ export function TextField({
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   input: {
-    ...typography.body,
+    // No lineHeight: iOS draws a single line off centre with one.
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
     minHeight: sizes.button,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
@@ -58,6 +71,11 @@ const styles = StyleSheet.create({
     color: colors.textPrimary,
     outlineColor: colors.primary,
   },
-  multiline: { minHeight: 120, maxHeight: 220, textAlignVertical: 'top' },
+  multiline: {
+    lineHeight: typography.body.lineHeight,
+    minHeight: 120,
+    maxHeight: 220,
+    textAlignVertical: 'top',
+  },
   invalid: { borderColor: colors.error },
 });
