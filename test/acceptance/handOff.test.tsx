@@ -1,14 +1,18 @@
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { ProviderError } from 'domain/routing/providerError';
 import { settingsChanged } from 'store/slices/settingsSlice';
 
 import { buildRoute, buildWindingLine } from '../builders/buildRoute';
 import { press } from '../renderApp';
 import { renderLibrary } from '../renderLibrary';
 
-const SHORT_ROUTE = buildRoute();
-const LONG_ROUTE = buildRoute({ segments: [buildWindingLine(3000)] });
+const SHORT_ROUTE = buildRoute({ source: 'gpx' });
+const LONG_ROUTE = buildRoute({
+  source: 'gpx',
+  segments: [buildWindingLine(3000)],
+});
 
 async function openNavigateSheet(route, { iosVersion = '18.4' } = {}) {
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(iosVersion);
@@ -105,6 +109,35 @@ test('a loop offers a way to its start first', async () => {
   expect(links.openedUrls).toEqual([
     'https://www.google.com/maps/dir/?api=1&destination=46.00000%2C10.00000&travelmode=driving&dir_action=navigate',
   ]);
+});
+
+test('a generated route opens although the router is unreachable', async () => {
+  const { adapters, links } = await openNavigateSheet(buildRoute());
+  adapters.network.isOffline = true;
+
+  await press('Open in Google Maps');
+
+  expect(adapters.network.requestCounts.router).toBe(1);
+  expect(readStops(links.openedUrls[0])).toHaveLength(9);
+});
+
+test('closing the sheet while a leg is being prepared opens nothing', async () => {
+  const { adapters, links } = await openNavigateSheet(buildRoute());
+  let rejectRequest;
+  jest
+    .spyOn(adapters.router, 'route')
+    .mockImplementation(
+      () => new Promise((_resolve, reject) => (rejectRequest = reject)),
+    );
+  await press('Open in Google Maps');
+
+  await press('Close');
+  await act(async () =>
+    rejectRequest(new ProviderError('timeout', 'No response')),
+  );
+
+  expect(adapters.router.route).toHaveBeenCalledTimes(1);
+  expect(links.openedUrls).toEqual([]);
 });
 
 test('Waze leads to the start', async () => {

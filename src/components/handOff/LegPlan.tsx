@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
 import { AppText } from 'components/ui/AppText';
 import { Badge } from 'components/ui/Badge';
@@ -12,8 +13,25 @@ import type { Leg } from 'domain/handOff/legs';
 import type { Route } from 'domain/routes/route';
 import { useUnitFormatter } from 'hooks/common/useUnitFormatter';
 import type { HandOffSheetModel } from 'hooks/handOff/useHandOffSheet';
+import { colors } from 'theme';
 
 import { LegCard } from './LegCard';
+
+function LegStatus({
+  isOpening,
+  isOpened,
+}: {
+  isOpening: boolean;
+  isOpened: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  if (isOpening) return <ActivityIndicator color={colors.primary} />;
+  if (isOpened)
+    return (
+      <Badge tone='success' icon='checkmark' label={t('handOff.opened')} />
+    );
+  return <Icon name='open-outline' color='primary' />;
+}
 
 interface Props {
   route: Route;
@@ -28,6 +46,7 @@ export function LegPlan({ route, model }: Props): ReactElement {
     legs,
     nextLegIndex,
     openedLegIndexes,
+    openingLegIndex,
     openLeg,
     openStart,
     appName,
@@ -73,6 +92,7 @@ export function LegPlan({ route, model }: Props): ReactElement {
           legCount > 1 ? 'handOff.openLeg' : 'handOff.openRoute',
           labelValues,
         )}
+        isBusy={openingLegIndex === nextLegIndex}
         onPress={() => openLeg(nextLegIndex)}
       />
       {route.finish === null && nextLeg.startM === 0 && (
@@ -97,15 +117,10 @@ export function LegPlan({ route, model }: Props): ReactElement {
                 title={t('handOff.leg', { number: leg.number })}
                 subtitle={describeLeg(leg)}
                 trailing={
-                  openedLegIndexes.includes(legIndex) ? (
-                    <Badge
-                      tone='success'
-                      icon='checkmark'
-                      label={t('handOff.opened')}
-                    />
-                  ) : (
-                    <Icon name='open-outline' color='primary' />
-                  )
+                  <LegStatus
+                    isOpening={openingLegIndex === legIndex}
+                    isOpened={openedLegIndexes.includes(legIndex)}
+                  />
                 }
                 onPress={() => openLeg(legIndex)}
               />

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
@@ -14,9 +14,13 @@ import {
   listNavigationApps,
   type NavigationApp,
 } from 'domain/handOff/navigationApps';
+import { refineLeg } from 'domain/handOff/refineLeg';
 import type { Route } from 'domain/routes/route';
 import { useServices } from 'hooks/common/useServices';
 import { useSingleFlight } from 'hooks/common/useSingleFlight';
+
+/** On a slow connection, the leg opens after this long with the best waypoints found so far. */
+const REFINEMENT_TIMEOUT_MS = 2500;
 
 interface AppSelection {
   app: NavigationApp;
@@ -32,6 +36,8 @@ export interface HandOffSheetModel extends AppSelection {
   apps: NavigationApp[];
   appName: string;
   line: MeasuredLine;
+  /** The index in `legs` that is being prepared, or null. */
+  openingLegIndex: number | null;
   selectApp(appId: NavigationApp['id']): void;
   openLeg(legIndex: number): void;
   openStart(): void;
@@ -63,7 +69,7 @@ export function useHandOffSheet(
   fromDistanceM: number,
 ): HandOffSheetModel {
   const { t } = useTranslation();
-  const { links, system } = useServices();
+  const { links, router, system } = useServices();
   const apps = listNavigationApps(
     Platform.OS === 'ios' ? Platform.Version : null,
   );
@@ -71,6 +77,8 @@ export function useHandOffSheet(
   const [selection, setSelection] = useState(() =>
     createSelection(apps[0], route, fromDistanceM),
   );
+  const [openingLegIndex, setOpeningLegIndex] = useState<number | null>(null);
+  const isMountedRef = useRef(false);
   const appName = t(`handOff.apps.${selection.app.id}`);
 
   // Advancing as soon as a leg opens would let a double tap open the next one.
@@ -79,17 +87,44 @@ export function useHandOffSheet(
     [system],
   );
 
-  const [openStops] = useSingleFlight(
-    (positions: Coordinate[], openedLegIndexes: number[]) => {
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  async function openLegAt(legIndex: number): Promise<void> {
+    setOpeningLegIndex(legIndex);
+    const positions = await refineLeg(selection.legs[legIndex], {
+      route,
+      line,
+      requestRoutes: router.route,
+      signal: AbortSignal.timeout(REFINEMENT_TIMEOUT_MS),
+    });
+    if (!isMountedRef.current) return;
+    await openPositions(positions);
+    setSelection((current) => ({
+      ...current,
+      openedLegIndexes: [...current.openedLegIndexes, legIndex],
+    }));
+  }
+
+  function openPositions(positions: Coordinate[]): Promise<void> {
+    return links.openUrl(selection.app.buildUrl(positions, route));
+  }
+
+  const [runOpening, isOpening] = useSingleFlight(
+    (open: () => Promise<void>) => {
       system.playHaptic();
-      return links.openUrl(selection.app.buildUrl(positions, route)).then(
-        () => setSelection({ ...selection, openedLegIndexes }),
-        () =>
+      return open()
+        .catch(() =>
           showToast({
             tone: 'error',
             message: t('handOff.openFailed', { app: appName }),
           }),
-      );
+        )
+        .finally(() => setOpeningLegIndex(null));
     },
   );
 
@@ -98,18 +133,13 @@ export function useHandOffSheet(
     apps,
     appName,
     line,
+    openingLegIndex,
     selectApp(appId) {
       const app = apps.find(({ id }) => id === appId);
-      if (app && app !== selection.app) {
-        setSelection(createSelection(app, route, fromDistanceM));
-      }
+      if (!app || app === selection.app || isOpening) return;
+      setSelection(createSelection(app, route, fromDistanceM));
     },
-    openLeg: (legIndex) =>
-      void openStops(
-        selection.legs[legIndex].stops.map(({ position }) => position),
-        [...selection.openedLegIndexes, legIndex],
-      ),
-    openStart: () =>
-      void openStops([line.vertices[0]], selection.openedLegIndexes),
+    openLeg: (legIndex) => void runOpening(() => openLegAt(legIndex)),
+    openStart: () => void runOpening(() => openPositions([line.vertices[0]])),
   };
 }

@@ -20,7 +20,9 @@ test('hand-off in legs', async ({ app }) => {
   await app.capture('hand-off-legs');
   await app.press('Open leg 1 in Google Maps');
   await app.expectText('Opened');
-  await app.capture('hand-off-leg-opened');
+  await app.control(({ adapters }) => adapters.system.returnToForeground());
+  await app.expectText('Leg 2 of 3');
+  await app.capture('hand-off-next-leg');
   await app.press('Waze', 'radio');
   await app.capture('hand-off-start-only');
 });
