@@ -1,17 +1,17 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { Marker, type LatLng } from 'react-native-maps';
+import { Platform, View } from 'react-native';
+import { Marker } from 'react-native-maps';
 
 import type { Coordinate } from 'domain/geometry/coordinate';
 import type { MapViewMarker } from 'services/interfaces/mapView';
 
-export const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+import { toLatLng } from './toLatLng';
+
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+const BUMP_IMAGE: number = require('../../../../assets/bump-dot.png');
 
 /** Long enough for a symbol's text and icon to draw. */
 const SYMBOL_DRAW_MS = 500;
-
-export function toLatLng({ lat, lng }: Coordinate): LatLng {
-  return { latitude: lat, longitude: lng };
-}
 
 export function GoogleMapMarker({
   marker,
@@ -36,7 +36,26 @@ export function GoogleMapMarker({
       accessibilityLabel={marker.label}
       onPress={marker.onPress}
     >
-      {marker.symbol}
+      {/* The native marker takes its size from its child views, so view flattening would clip or shift the symbol. */}
+      <View collapsable={false}>{marker.symbol}</View>
     </Marker>
+  );
+}
+
+export function GoogleMapBump({
+  coordinate,
+}: {
+  coordinate: Coordinate;
+}): ReactElement {
+  // Android has no `icon`. iOS wraps an `image` in a view, and ignores an initial tracksViewChanges of false.
+  const source =
+    Platform.OS === 'android' ? { image: BUMP_IMAGE } : { icon: BUMP_IMAGE };
+  return (
+    <Marker
+      {...source}
+      coordinate={toLatLng(coordinate)}
+      anchor={CENTER_ANCHOR}
+      tappable={false}
+    />
   );
 }

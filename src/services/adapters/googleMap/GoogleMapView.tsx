@@ -1,18 +1,20 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
-
 import {
-  CAMERA_MARGIN,
-  type MapLine,
-  type MapViewProps,
-} from 'services/interfaces/mapView';
+  Fragment,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, { PROVIDER_GOOGLE, type LatLng } from 'react-native-maps';
+
+import { CAMERA_MARGIN, type MapViewProps } from 'services/interfaces/mapView';
 
 import { DARK_BASEMAP_STYLE } from './darkBasemapStyle';
-import { CENTER_ANCHOR, GoogleMapMarker, toLatLng } from './GoogleMapMarker';
+import { computeDashLength, GoogleMapLine } from './GoogleMapLine';
+import { GoogleMapBump, GoogleMapMarker } from './GoogleMapMarker';
+import { toLatLng } from './toLatLng';
 
-const BUMP_IMAGE: number = require('../../../../assets/bump-dot.png');
-const DASH_PATTERN = [12, 12];
 const EDGE_PADDING = {
   top: CAMERA_MARGIN,
   right: CAMERA_MARGIN,
@@ -20,42 +22,33 @@ const EDGE_PADDING = {
   left: CAMERA_MARGIN,
 };
 
-function GoogleMapLine({
-  coordinates,
-  color,
-  width,
-  isDashed,
-  zIndex,
-}: MapLine): ReactElement {
-  return (
-    <Polyline
-      coordinates={coordinates.map(toLatLng)}
-      strokeColor={color}
-      strokeWidth={width}
-      lineDashPattern={isDashed ? DASH_PATTERN : undefined}
-      lineCap='round'
-      lineJoin='round'
-      zIndex={zIndex}
-    />
-  );
+/** Android runs a command before the props of the same frame, and a new mapPadding cancels a camera animation. */
+const CAMERA_DELAY_MS = 100;
+
+/**
+ * Android loses track of an overlay when another is inserted before it, and can then never remove it.
+ * A key that changes with the set of overlays replaces them all, so that each one is appended.
+ */
+function createOverlayKey({ lines, markers, bumps }: MapViewProps): string {
+  if (Platform.OS !== 'android') return '';
+  return [...lines, ...markers].map(({ id }) => id).join() + bumps.length;
 }
 
-export function GoogleMapView({
-  label,
-  mapType,
-  cameraBox: { south, west, north, east },
-  cameraRevision,
-  insets,
-  lines,
-  markers,
-  bumps,
-  onPress,
-}: MapViewProps): ReactElement {
+interface Props extends MapViewProps {
+  /** The native map was detached from the window and has been recreated. */
+  onRecreate: () => void;
+}
+
+function NativeMap(props: Props): ReactElement {
+  const { label, mapType, cameraBox, cameraRevision, insets } = props;
+  const { lines, markers, bumps, onPress, onRecreate } = props;
+  const { south, west, north, east } = cameraBox;
   const mapRef = useRef<MapView>(null);
   const [isMapReady, setIsMapReady] = useState(false);
   const [hasSize, setHasSize] = useState(false);
   // Padding and camera calls are ignored until the native map is ready and laid out.
   const isReady = isMapReady && hasSize;
+  const dashLength = computeDashLength(cameraBox);
 
   useEffect(() => {
     if (!isReady) return;
@@ -63,11 +56,20 @@ export function GoogleMapView({
       toLatLng({ lat: south, lng: west }),
       toLatLng({ lat: north, lng: east }),
     ];
-    mapRef.current?.fitToCoordinates(corners, {
-      edgePadding: EDGE_PADDING,
-      animated: true,
-    });
+    const timer = setTimeout(
+      () =>
+        mapRef.current?.fitToCoordinates(corners, {
+          edgePadding: EDGE_PADDING,
+          animated: true,
+        }),
+      CAMERA_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
   }, [isReady, south, west, north, east, cameraRevision]);
+
+  function reportPress({ latitude, longitude }: LatLng): void {
+    onPress?.({ lat: latitude, lng: longitude });
+  }
 
   return (
     <MapView
@@ -89,32 +91,41 @@ export function GoogleMapView({
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={() => setIsMapReady(true)}
+      onMapReady={isMapReady ? onRecreate : () => setIsMapReady(true)}
       onLayout={({ nativeEvent }) => setHasSize(nativeEvent.layout.height > 0)}
       onPress={({ nativeEvent }) => {
-        if (nativeEvent.action === 'marker-press') return;
-        onPress?.({
-          lat: nativeEvent.coordinate.latitude,
-          lng: nativeEvent.coordinate.longitude,
-        });
+        if (nativeEvent.action !== 'marker-press')
+          reportPress(nativeEvent.coordinate);
       }}
+      // A tap on the label of a point of interest does not reach onPress.
+      onPoiClick={({ nativeEvent }) => reportPress(nativeEvent.coordinate)}
     >
-      {lines.map((line) => (
-        <GoogleMapLine key={line.id} {...line} />
-      ))}
-      {markers.map((marker) => (
-        <GoogleMapMarker key={marker.id} marker={marker} />
-      ))}
-      {bumps.map((bump, index) => (
-        <Marker
-          key={`bump-${index}`}
-          coordinate={toLatLng(bump)}
-          image={BUMP_IMAGE}
-          anchor={CENTER_ANCHOR}
-          tracksViewChanges={false}
-          tappable={false}
-        />
-      ))}
+      <Fragment key={createOverlayKey(props)}>
+        {lines.map((line) => (
+          <GoogleMapLine key={line.id} {...line} dashLength={dashLength} />
+        ))}
+        {markers.map((marker) => (
+          <GoogleMapMarker key={marker.id} marker={marker} />
+        ))}
+        {bumps.map((bump, index) => (
+          <GoogleMapBump key={index} coordinate={bump} />
+        ))}
+      </Fragment>
     </MapView>
+  );
+}
+
+/**
+ * When its screen is shown again, Android recreates the map with each line's first coordinates and
+ * with overlays that were removed in between. The map is then remounted.
+ */
+export function GoogleMapView(props: MapViewProps): ReactElement {
+  const [mountCount, setMountCount] = useState(1);
+  return (
+    <NativeMap
+      key={mountCount}
+      {...props}
+      onRecreate={() => setMountCount(mountCount + 1)}
+    />
   );
 }
