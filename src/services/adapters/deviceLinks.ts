@@ -6,12 +6,14 @@ import { Share } from 'react-native';
 import type { Links } from 'services/interfaces/links';
 
 export function createDeviceLinks(): Links {
-  let isLaunchUrlConsumed = false;
+  // On Android a new activity can bring another launch URL to a process that is still running.
+  let consumedUrl: string | null = null;
   return {
     async consumeLaunchUrl() {
-      if (isLaunchUrlConsumed) return null;
-      isLaunchUrlConsumed = true;
-      return Linking.getInitialURL();
+      const url = await Linking.getInitialURL();
+      if (url === consumedUrl) return null;
+      consumedUrl = url;
+      return url;
     },
     subscribeToUrls(listener) {
       const subscription = Linking.addEventListener('url', ({ url }) =>

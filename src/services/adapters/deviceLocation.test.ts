@@ -124,3 +124,11 @@ test('falls back to the last known position after the timeout', async () => {
   await jest.advanceTimersByTimeAsync(10_000);
   expect(await position).toEqual({ lat: 46.5286, lng: 10.4531 });
 });
+
+test("requests a position without Android's location accuracy dialog", async () => {
+  Location.getCurrentPositionAsync.mockResolvedValue({ coords: STELVIO });
+  await createDeviceLocation().getCurrentPosition();
+  expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ mayShowUserSettingsDialog: false }),
+  );
+});

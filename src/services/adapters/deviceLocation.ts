@@ -71,7 +71,11 @@ function waitForForeground(): Promise<void> {
 function requestPosition(): Promise<Location.LocationObject | null> {
   return new Promise((resolve) => {
     const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
+    Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      // Closing Android's dialog returns the app to the foreground, which requests the position again.
+      mayShowUserSettingsDialog: false,
+    })
       .then(resolve, (error: unknown) => {
         console.warn('getCurrentPositionAsync failed', error);
         resolve(null);
