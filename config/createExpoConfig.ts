@@ -43,7 +43,8 @@ function listPlugins({
           'Bendwise uses your location to start routes where you are and to record your drives.',
         locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_TEXT,
         locationAlwaysPermission: BACKGROUND_LOCATION_TEXT,
-        motionUsagePermission: false,
+        // expo-location links Core Motion, for which App Store Connect requires a text.
+        motionUsagePermission: 'Bendwise does not read your motion activity.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -121,6 +122,8 @@ export function createExpoConfig(options: Options): ExpoConfig {
         'android.permission.RECEIVE_BOOT_COMPLETED',
         'android.permission.POST_NOTIFICATIONS',
       ],
+      // The project template declares it, and only React Native's debug overlay uses it.
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
       intentFilters: [
         GPX_INTENT_FILTER,
         ...siteUrls.map(createShareLinkIntentFilter),

@@ -51,6 +51,7 @@ describe('iOS', () => {
   test.each([
     'NSLocationWhenInUseUsageDescription',
     'NSLocationAlwaysAndWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
     'NSCameraUsageDescription',
     'NSMicrophoneUsageDescription',
     'NSPhotoLibraryUsageDescription',
@@ -112,6 +113,15 @@ describe('Android', () => {
   ])('declares %s', (name) => {
     expect(manifest['uses-permission']).toContainEqual({
       $: { 'android:name': `android.permission.${name}` },
+    });
+  });
+
+  test('does not ask to draw over other apps', () => {
+    expect(manifest['uses-permission']).toContainEqual({
+      $: {
+        'android:name': 'android.permission.SYSTEM_ALERT_WINDOW',
+        'tools:node': 'remove',
+      },
     });
   });
 
