@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from 'components/ui/AppText';
 import { colors, sizes, spacing } from 'theme';
 
+const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
 interface Props {
   label: string;
   value: number;
@@ -23,8 +25,25 @@ export function ValueSlider({
   // During a drag only the readout follows the thumb; the plan changes once, at its end.
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
   const readout = describeValue(draggedValue ?? value);
+
+  function stepValue(direction: 1 | -1): void {
+    const steppedValue = value + direction * range.step;
+    onChange(Math.min(range.max, Math.max(range.min, steppedValue)));
+  }
+
   return (
-    <View>
+    // The native slider ignores aria props and speaks a percentage, so this view is the screen reader's control.
+    <View
+      accessible
+      // role='slider' does not set the adjustable trait on iOS.
+      accessibilityRole='adjustable'
+      aria-label={label}
+      aria-valuetext={`${readout.value} ${readout.unit}`}
+      accessibilityActions={STEP_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        stepValue(nativeEvent.actionName === 'increment' ? 1 : -1)
+      }
+    >
       <View style={styles.heading} aria-hidden>
         <AppText variant='overline' color='textSecondary'>
           {label}
@@ -38,8 +57,7 @@ export function ValueSlider({
         </AppText>
       </View>
       <Slider
-        aria-label={label}
-        aria-valuetext={`${readout.value} ${readout.unit}`}
+        importantForAccessibility='no'
         value={Math.max(range.min, value)}
         minimumValue={range.min}
         maximumValue={range.max}
@@ -50,7 +68,7 @@ export function ValueSlider({
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.outline}
         onSlidingStart={setDraggedValue}
-        // A screen reader changes the value without a drag.
+        // A keyboard changes the value without a drag.
         onValueChange={draggedValue === null ? onChange : setDraggedValue}
         onSlidingComplete={(finalValue) => {
           setDraggedValue(null);
