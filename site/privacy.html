@@ -71,7 +71,9 @@
         </dd>
         <dt>Navigating</dt>
         <dd>
-          Points along the route go to the navigation app that you choose.
+          Points along the route go to the navigation app that you choose. For a
+          route that Bendwise planned, they are first checked with the routing
+          service.
         </dd>
         <dt>Buying Pro</dt>
         <dd>
