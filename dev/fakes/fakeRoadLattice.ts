@@ -12,6 +12,7 @@ const CELL_LAT_DEGREES = 0.018;
 const CELL_LNG_DEGREES = 0.027;
 const JUNCTION_JITTER = 0.6;
 const VERTEX_INTERVAL_M = 35;
+const MAX_WINDING = 1.15;
 const MISSING_ROAD_SHARE = 0.3;
 
 /** Wavelength and greatest amplitude of the sweepers, bends and tight bends that a road sums. */
@@ -21,30 +22,26 @@ const BEND_WAVES = [
   { wavelengthM: 290, amplitudeM: 55, windingExponent: 2 },
 ];
 
-/** No road strays farther than this from the straight line between its junctions. */
-export const MAX_CHORD_OFFSET_M = BEND_WAVES.reduce(
-  (sumM, { amplitudeM }) => sumM + amplitudeM,
-  0,
-);
-
-export interface Junction extends Coordinate {
-  row: number;
-  column: number;
-}
+/** Roads meet where they share the same object. */
+export type Junction = Coordinate;
 
 export interface FakeRoad {
   from: Junction;
   to: Junction;
-  /** From 0 for a straight road to 1 for continuous tight bends. */
+  /** 0 for a straight road, 1 for continuous tight bends, and more for hairpins. */
   winding: number;
+  isRoadBookRoad?: boolean;
 }
 
-/** An endless road network that depends on position alone: jittered junctions joined by winding roads. */
-export interface RoadLattice {
+export interface RoadNetwork {
   listRoads(junction: Junction): FakeRoad[];
   listRoadsNear(position: Coordinate): FakeRoad[];
   /** The vertices from `road.from` to `road.to`. */
   getLine(road: FakeRoad): Coordinate[];
+}
+
+interface RoadLattice extends RoadNetwork {
+  getJunctionNear(position: Coordinate): Junction;
 }
 
 /** A number in [0, 1) that depends only on `parts`. The sine removes the linearity of the checksum. */
@@ -52,7 +49,15 @@ function hashToFraction(...parts: (string | number)[]): number {
   return Math.abs(Math.sin(computeCrc32(parts.join())) * 1e4) % 1;
 }
 
-function drawRoad({ from, to, winding }: FakeRoad): Coordinate[] {
+/** The cell of the junction nearest to `position`, jitter aside. */
+function locateCell({ lat, lng }: Coordinate): { row: number; column: number } {
+  return {
+    row: Math.round(lat / CELL_LAT_DEGREES),
+    column: Math.round(lng / CELL_LNG_DEGREES),
+  };
+}
+
+export function drawRoad({ from, to, winding }: FakeRoad): Coordinate[] {
   const chordM = measureDistanceM(from, to);
   const normal = measureBearing(from, to) + 90;
   const stepCount = Math.ceil(chordM / VERTEX_INTERVAL_M);
@@ -79,7 +84,7 @@ function drawRoad({ from, to, winding }: FakeRoad): Coordinate[] {
   });
 }
 
-function getOrCreate<Key, Value>(
+export function getOrCreate<Key, Value>(
   cache: Map<Key, Value>,
   key: Key,
   createValue: () => Value,
@@ -89,6 +94,7 @@ function getOrCreate<Key, Value>(
   return value;
 }
 
+/** An endless road network that depends on position alone: jittered junctions joined by winding roads. */
 export function createRoadLattice(): RoadLattice {
   const junctions = new Map<string, Junction>();
   const ownedRoads = new Map<Junction, FakeRoad[]>();
@@ -100,8 +106,6 @@ export function createRoadLattice(): RoadLattice {
       const getJitter = (axis: string): number =>
         (hashToFraction(axis, row, column) - 0.5) * JUNCTION_JITTER;
       return {
-        row,
-        column,
         lat: (row + getJitter('lat')) * CELL_LAT_DEGREES,
         lng: (column + getJitter('lng')) * CELL_LNG_DEGREES,
       };
@@ -110,7 +114,7 @@ export function createRoadLattice(): RoadLattice {
   /** Every junction owns a road to the east or to the north, so the network is connected. */
   const listOwnedRoads = (from: Junction): FakeRoad[] =>
     getOrCreate(ownedRoads, from, () => {
-      const { row, column } = from;
+      const { row, column } = locateCell(from);
       const layout = hashToFraction('layout', row, column);
       const neighbours = [
         layout > MISSING_ROAD_SHARE && getJunction(row, column + 1),
@@ -121,34 +125,34 @@ export function createRoadLattice(): RoadLattice {
       return neighbours.map((to) => ({
         from,
         to,
-        winding: hashToFraction('winding', row, column, to.row, to.column) ** 2,
+        winding: hashToFraction('winding', row, column, to.lat) * MAX_WINDING,
       }));
     });
 
   const listRoadsInBlock = (
-    row: number,
-    column: number,
+    position: Coordinate,
     offsets: number[],
-  ): FakeRoad[] =>
-    offsets.flatMap((rowOffset) =>
+  ): FakeRoad[] => {
+    const { row, column } = locateCell(position);
+    return offsets.flatMap((rowOffset) =>
       offsets.flatMap((columnOffset) =>
         listOwnedRoads(getJunction(row + rowOffset, column + columnOffset)),
       ),
     );
+  };
 
   return {
+    getJunctionNear(position) {
+      const { row, column } = locateCell(position);
+      return getJunction(row, column);
+    },
     listRoads: (junction) =>
       getOrCreate(incidentRoads, junction, () =>
-        listRoadsInBlock(junction.row, junction.column, [-1, 0]).filter(
+        listRoadsInBlock(junction, [-1, 0]).filter(
           ({ from, to }) => from === junction || to === junction,
         ),
       ),
-    listRoadsNear: ({ lat, lng }) =>
-      listRoadsInBlock(
-        Math.floor(lat / CELL_LAT_DEGREES),
-        Math.floor(lng / CELL_LNG_DEGREES),
-        [-1, 0, 1],
-      ),
+    listRoadsNear: (position) => listRoadsInBlock(position, [-1, 0, 1]),
     getLine: (road) => getOrCreate(lines, road, () => drawRoad(road)),
   };
 }

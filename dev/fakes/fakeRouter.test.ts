@@ -1,7 +1,9 @@
+import ROADS from 'constants/roads.json';
 import { measureDistanceM } from 'domain/geometry/geodesy';
 import { createRoutedPath } from 'domain/routing/path';
 import { selectTracePoints } from 'domain/routing/tracePoints';
 
+import { runGeneration } from '../../test/runGeneration';
 import { createFakeRouter } from './fakeRouter';
 
 const OPTIONS = { alternatives: true, twist: 3 };
@@ -39,4 +41,15 @@ it('repeats a line when asked through points of that line', async () => {
   const path = await requestPath([A, B, C]);
   const repeatedPath = await requestPath(selectTracePoints(path, 50));
   expect(repeatedPath.polyline).toBe(path.polyline);
+});
+
+it('gives a plan on a Road Book road its published length', async () => {
+  const [{ start, end, landmarks, lengthKm }] = ROADS;
+  const { options } = await runGeneration({
+    start,
+    finish: end,
+    roadLandmarks: landmarks,
+    targetKm: lengthKm,
+  });
+  expect(options[0].distanceM / 1000 / lengthKm).toBeCloseTo(1, 1);
 });

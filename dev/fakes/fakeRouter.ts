@@ -13,14 +13,17 @@ import {
 import type { Router } from 'services/interfaces/router';
 
 import {
-  createRoadLattice,
-  MAX_CHORD_OFFSET_M,
   type FakeRoad,
   type Junction,
-  type RoadLattice,
+  type RoadNetwork,
 } from './fakeRoadLattice';
+import { createRoadNetwork } from './fakeRoadNetwork';
 
 const MAX_DISTANCE_M = 2_000_000;
+/** No road strays farther than this from the straight line between its junctions. */
+const MAX_CHORD_OFFSET_M = 800;
+/** Low enough that a route between two landmarks never leaves their road. */
+const ROAD_BOOK_COST_FACTOR = 0.15;
 const SPEED_MS = 15;
 /** Above 1, the search trades the cheapest path for speed on long legs. */
 const HEURISTIC_WEIGHT = 1.15;
@@ -42,20 +45,24 @@ interface Label {
   road?: FakeRoad;
 }
 
-function snapPoint(lattice: RoadLattice, point: RequestPoint): Snap {
-  const chords = lattice
+function snapPoint(network: RoadNetwork, point: RequestPoint): Snap {
+  const chords = network
     .listRoadsNear(point)
     .map((road) => ({ road, ...projectOntoEdge(point, road.from, road.to) }))
     .sort((first, second) => first.distanceM - second.distanceM);
   let nearest = { road: chords[0].road, vertexIndex: 0, offsetM: Infinity };
   for (const { road, distanceM } of chords) {
     if (distanceM - MAX_CHORD_OFFSET_M > nearest.offsetM) break;
-    lattice.getLine(road).forEach((vertex, vertexIndex) => {
-      const offsetM = measureDistanceM(point, vertex);
-      if (offsetM < nearest.offsetM) nearest = { road, vertexIndex, offsetM };
-    });
+    const line = network.getLine(road);
+    for (let index = 1; index < line.length; index++) {
+      const edge = projectOntoEdge(point, line[index - 1], line[index]);
+      if (edge.distanceM >= nearest.offsetM) continue;
+      const vertexIndex = index - 1 + Math.round(edge.fraction);
+      nearest = { road, vertexIndex, offsetM: edge.distanceM };
+    }
   }
-  const { road, vertexIndex, offsetM } = nearest;
+  const { road, vertexIndex } = nearest;
+  const offsetM = measureDistanceM(point, network.getLine(road)[vertexIndex]);
   const needsAccess =
     ['stop', 'viewpoint'].includes(point.role) &&
     offsetM > MAX_ON_ROAD_DISTANCE_M;
@@ -75,7 +82,7 @@ function sliceBetween(
 
 /** A* over the junctions. `windingBias` below 0 prefers winding roads. */
 function findLeg(
-  lattice: RoadLattice,
+  network: RoadNetwork,
   origin: Snap,
   destination: Snap,
   windingBias: number,
@@ -84,11 +91,11 @@ function findLeg(
     { road, vertexIndex }: Snap,
     junction: Junction,
   ): Coordinate[] => {
-    const line = lattice.getLine(road);
+    const line = network.getLine(road);
     const junctionIndex = junction === road.from ? 0 : line.length - 1;
     return sliceBetween(line, vertexIndex, junctionIndex);
   };
-  const destinationLine = lattice.getLine(destination.road);
+  const destinationLine = network.getLine(destination.road);
   if (origin.road === destination.road) {
     return sliceBetween(
       destinationLine,
@@ -97,6 +104,9 @@ function findLeg(
     );
   }
 
+  const getCostM = ({ from, to, winding, isRoadBookRoad }: FakeRoad): number =>
+    measureDistanceM(from, to) *
+    (isRoadBookRoad ? ROAD_BOOK_COST_FACTOR : 1 + windingBias * winding);
   const goal = destinationLine[destination.vertexIndex];
   const queue = new FlatQueue<Label>();
   const enqueueLabel = (label: Label): void =>
@@ -105,8 +115,10 @@ function findLeg(
       label.costM + HEURISTIC_WEIGHT * measureDistanceM(label.junction, goal),
     );
   for (const junction of [origin.road.from, origin.road.to]) {
-    const costM = measureLineLengthM(sliceToJunction(origin, junction));
-    enqueueLabel({ junction, costM });
+    const fraction =
+      sliceToJunction(origin, junction).length /
+      network.getLine(origin.road).length;
+    enqueueLabel({ junction, costM: fraction * getCostM(origin.road) });
   }
 
   const settled = new Set<Junction>();
@@ -116,13 +128,10 @@ function findLeg(
   ) {
     if (!settled.has(label.junction)) {
       settled.add(label.junction);
-      for (const road of lattice.listRoads(label.junction)) {
-        const roadCostM =
-          measureDistanceM(road.from, road.to) *
-          (1 + windingBias * road.winding);
+      for (const road of network.listRoads(label.junction)) {
         enqueueLabel({
           junction: road.from === label.junction ? road.to : road.from,
-          costM: label.costM + roadCostM,
+          costM: label.costM + getCostM(road),
           previous: label,
           road,
         });
@@ -135,7 +144,7 @@ function findLeg(
     sliceToJunction(destination, label.junction).reverse(),
   ];
   for (; label.road && label.previous; label = label.previous) {
-    const line = lattice.getLine(label.road);
+    const line = network.getLine(label.road);
     reversedParts.push(
       label.road.to === label.junction ? line : line.toReversed(),
     );
@@ -145,7 +154,7 @@ function findLeg(
 }
 
 function buildRoute(
-  lattice: RoadLattice,
+  network: RoadNetwork,
   snaps: Snap[],
   windingBias: number,
 ): RouterRoute {
@@ -153,7 +162,7 @@ function buildRoute(
     .slice(1)
     .map((destination, index) => [
       ...snaps[index].accessLine,
-      ...findLeg(lattice, snaps[index], destination, windingBias),
+      ...findLeg(network, snaps[index], destination, windingBias),
       ...destination.accessLine,
     ]);
   const distanceM = Math.round(measureLineLengthM(legs.flat()));
@@ -169,7 +178,7 @@ function buildRoute(
  * from a waypoint when that is shortest, and returns alternatives only for two points.
  */
 export function createFakeRouter(): Router {
-  const lattice = createRoadLattice();
+  const network = createRoadNetwork();
   return {
     async route(points, { alternatives, twist }) {
       if (points.length > MAX_REQUEST_POINTS) {
@@ -184,14 +193,14 @@ export function createFakeRouter(): Router {
           `The points span more than ${MAX_DISTANCE_M} m`,
         );
       }
-      const snaps = points.map((point) => snapPoint(lattice, point));
+      const snaps = points.map((point) => snapPoint(network, point));
       const windingBias = 0.8 - 0.2 * twist;
       const biases =
         alternatives && points.length === 2
           ? [windingBias, -0.8, 3]
           : [windingBias];
       return biases
-        .map((bias) => buildRoute(lattice, snaps, bias))
+        .map((bias) => buildRoute(network, snaps, bias))
         .filter(
           (route, index, routes) =>
             routes.findIndex(({ polyline }) => polyline === route.polyline) ===

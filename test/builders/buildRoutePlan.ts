@@ -1,7 +1,7 @@
 /** A 40 km motorcycle loop with every option off. */
 export function buildRoutePlan(overrides = {}) {
   return {
-    start: { lat: 46, lng: 10 },
+    start: { lat: 52, lng: 20 },
     finish: null,
     via: [],
     roadLandmarks: [],

@@ -148,6 +148,7 @@ export function hasDirectRoute({ points }: Itinerary): boolean {
   return points.some((point) => !isSamePlace(point, points[0]));
 }
 
+/** The share of the Road Book road that the path does not drive in the road's order. */
 export function measureMissedRoadShare(
   { road }: Itinerary,
   { line }: Path,
@@ -155,10 +156,16 @@ export function measureMissedRoadShare(
   if (!road) return 0;
   const lineIndex = createLineIndex(line);
   const samples = resampleLine(road.line, ROAD_SAMPLE_INTERVAL_M);
-  const missed = samples.filter(
-    (sample) => lineIndex.findEdgesNear(sample, MAX_ROAD_OFFSET_M).length === 0,
-  );
-  return missed.length / samples.length;
+  let missedCount = 0;
+  let reachedEdgeIndex = 0;
+  for (const sample of samples) {
+    const match = lineIndex
+      .findEdgesNear(sample, MAX_ROAD_OFFSET_M)
+      .find(({ edgeIndex }) => edgeIndex >= reachedEdgeIndex);
+    if (match) reachedEdgeIndex = match.edgeIndex;
+    else missedCount++;
+  }
+  return missedCount / samples.length;
 }
 
 export function isFollowingRoad(itinerary: Itinerary, path: Path): boolean {

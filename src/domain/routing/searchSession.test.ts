@@ -79,7 +79,7 @@ describe('provider failures', () => {
   it('rejects after one request when a pass-through point has no road', async () => {
     const requestRoutes = createFailingRouter('noRoadNearPoint');
     await expect(
-      runGeneration({ via: [{ lat: 46.1, lng: 10 }] }, { requestRoutes }),
+      runGeneration({ via: [{ lat: 52.1, lng: 20 }] }, { requestRoutes }),
     ).rejects.toThrow();
     expect(requestRoutes).toHaveBeenCalledTimes(1);
   });

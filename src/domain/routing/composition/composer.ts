@@ -9,8 +9,8 @@ import { createWalkMeasurer } from './walkFeatures';
 const EDITS_PER_YIELD = 400;
 const EDITS_PER_WALK = 1500;
 /** In units of cost. An edit that is worse by the temperature is accepted about one time in three. */
-const INITIAL_TEMPERATURE = 0.15;
-const FINAL_TEMPERATURE = 0.01;
+const INITIAL_TEMPERATURE = 0.25;
+const FINAL_TEMPERATURE = 0.02;
 
 interface ScoredWalk {
   walk: Walk;

@@ -15,7 +15,7 @@ function pickRandom<Item>(items: readonly Item[], random: Random): Item {
   return items[Math.floor(random() * items.length)];
 }
 
-function sumLengthsM(arcs: readonly Arc[]): number {
+export function sumLengthsM(arcs: readonly Arc[]): number {
   let lengthM = 0;
   for (let index = 0; index < arcs.length; index++)
     lengthM += arcs[index].edge.lengthM;

@@ -3,6 +3,7 @@ import { normalizeDegrees } from 'domain/geometry/coordinate';
 import { JUNCTION_TURN_BEND_M, type RouteFeatures } from '../routeCost';
 import { MIN_JUNCTION_TURN_DEGREES } from '../routeQuality';
 import type { Arc, Edge, GraphNode, RoadGraph, Walk } from './roadGraph';
+import { sumLengthsM } from './walkEdits';
 
 /** Lower than on a finished line, because the router refuses most junction turns this sharp. */
 const MIN_U_TURN_DEGREES = 155;
@@ -15,12 +16,34 @@ function measureTurnDegrees(arriving: Arc, leaving: Arc): number {
   return difference > 180 ? 360 - difference : difference;
 }
 
+/** Returns a function that gives the share of the road outside the longest run that a walk drives in the road's order. */
+function createRoadMeasurer(
+  roadArcs: readonly Arc[],
+): (legs: Walk['legs']) => number {
+  if (roadArcs.length === 0) return () => 0;
+  const roadM = sumLengthsM(roadArcs);
+  const indexesByArc = new Map(roadArcs.map((arc, index) => [arc, index]));
+  return (legs) => {
+    let longestRunM = 0;
+    let runM = 0;
+    let lastIndex = -1;
+    for (const arc of legs.flat()) {
+      const index = indexesByArc.get(arc);
+      if (index === undefined) continue;
+      runM = (index > lastIndex ? runM : 0) + arc.edge.lengthM;
+      longestRunM = Math.max(longestRunM, runM);
+      lastIndex = index;
+    }
+    return 1 - longestRunM / roadM;
+  };
+}
+
 /** @param roadArcs The arcs of the Road Book road; empty when the plan has none. */
 export function createWalkMeasurer(
   { edges }: RoadGraph,
   roadArcs: readonly Arc[],
 ): MeasureWalk {
-  const roadM = roadArcs.reduce((sumM, { edge }) => sumM + edge.lengthM, 0);
+  const measureMissedRoadShare = createRoadMeasurer(roadArcs);
   // An edge belongs to the walk being measured when it holds that walk's stamp, so nothing is cleared between walks.
   const stamps = new Uint32Array(edges.length);
   let stamp = 0;
@@ -82,10 +105,6 @@ export function createWalkMeasurer(
       }
     }
 
-    let missedRoadM = 0;
-    for (const { edge } of roadArcs) {
-      if (stamps[edge.index] !== stamp) missedRoadM += edge.lengthM;
-    }
     // The floor of one metre keeps the shares of an empty walk finite.
     const lengthM = Math.max(1, distanceM);
     return {
@@ -99,7 +118,7 @@ export function createWalkMeasurer(
         lng: normalizeDegrees(origin.lng + lngMoment / lengthM),
       },
       viewpointCount: viewpoints.length,
-      missedRoadShare: missedRoadM / Math.max(1, roadM),
+      missedRoadShare: measureMissedRoadShare(legs),
       turnCount: turnCount + nodeTurnCount,
       returnCount,
       unknownAccessShare: unknownM / lengthM,
