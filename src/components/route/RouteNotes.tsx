@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from 'components/ui/AppText';
 import { Icon, type IconGlyph } from 'components/ui/Icon';
+import { isGeneratedSource } from 'domain/routes/isGeneratedSource';
 import type { Route } from 'domain/routes/route';
 import { spacing } from 'theme';
 
@@ -45,7 +46,7 @@ function Note({ icon, text }: { icon: IconGlyph; text: string }): ReactElement {
 export function RouteNotes(props: Props): ReactElement | null {
   const { t } = useTranslation();
   const { source, scenic, viewpointNames } = props.route;
-  if (source !== 'generated' && source !== 'road') return null;
+  if (!isGeneratedSource(source)) return null;
   const viewpoints =
     viewpointNames.length > 0
       ? t('preview.viewpoints', { names: viewpointNames.join(', ') })

@@ -2,6 +2,7 @@ import type { Coordinate } from 'domain/geometry/coordinate';
 import { decodePath } from 'domain/geometry/polyline';
 import type { Drive, TrackPoint } from 'domain/recording/drive';
 import { splitIntoSegments } from 'domain/recording/trackSegments';
+import { isGeneratedSource } from 'domain/routes/isGeneratedSource';
 import type { Route } from 'domain/routes/route';
 
 import { dropShortSegments } from './dropShortSegments';
@@ -106,8 +107,7 @@ export function writeRouteGpx(
 ): string | null {
   const segments = dropShortSegments(decodePath(route));
   if (segments.length === 0) return null;
-  const isFromOpenStreetMap =
-    route.source === 'generated' || route.source === 'road';
+  const isFromOpenStreetMap = isGeneratedSource(route.source);
   return formatDocument(
     [
       formatName(route.name),

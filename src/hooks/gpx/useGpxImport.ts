@@ -11,7 +11,7 @@ import { useProGate } from 'hooks/pro/useProGate';
 import type { StackParams } from 'navigators/routeParams';
 import type { Services } from 'services/createServices';
 import { importGpxFile } from 'services/gpx/importGpxFile';
-import { yieldToInterface } from 'services/yieldToInterface';
+import { createInterfaceYielder } from 'services/createInterfaceYielder';
 
 type ImportRequest = StackParams['GpxImport'];
 
@@ -78,7 +78,7 @@ export function useGpxImport(request: ImportRequest): GpxImport {
     loadRoutes(services, request, {
       signal: controller.signal,
       onProgress: (fraction) => setState({ status: 'reading', fraction }),
-      yieldToInterface,
+      yieldToInterface: createInterfaceYielder(),
     })
       .then(
         (routes) => setState({ status: 'ready', routes }),

@@ -15,7 +15,7 @@ import type { RoutePlan } from 'domain/routing/routePlan';
 import type { Limit } from 'domain/tiers/limits';
 import type { Services } from 'services/createServices';
 import { locateUser, LocationError } from 'services/planning/locateUser';
-import { yieldToInterface } from 'services/yieldToInterface';
+import { createInterfaceYielder } from 'services/createInterfaceYielder';
 import { storageApi } from 'store/queries/storageApi';
 import {
   bumpLookupEnded,
@@ -119,7 +119,7 @@ function searchRoutes(
       signal,
       onProgress: (fraction) =>
         signal.aborted || dispatch(generationProgressed(fraction)),
-      yieldToInterface,
+      yieldToInterface: createInterfaceYielder(),
     });
     return createGeneration(plan, result, road, services);
   };
