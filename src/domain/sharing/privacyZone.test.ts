@@ -21,7 +21,7 @@ function fromHome(bearing, distanceM) {
   return offsetCoordinate(HOME, bearing, distanceM);
 }
 
-it('cuts the line at the edge of the zone and scales the figures', () => {
+it('cuts the line at the edge of the zone and shortens the figures', () => {
   const route = buildSharedRoute([HOME, fromHome(0, 100), fromHome(0, 5000)]);
   const hidden = hideRouteStart(route, NO_OFFSET);
   expect(measureDistanceM(HOME, hidden.segments[0][0])).toBeCloseTo(500, 0);

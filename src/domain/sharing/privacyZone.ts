@@ -1,11 +1,11 @@
 import { normalizeDegrees, type Coordinate } from 'domain/geometry/coordinate';
 import {
   interpolateCoordinate,
+  measureDistanceM,
   METERS_PER_DEGREE,
   offsetCoordinate,
   RADIANS_PER_DEGREE,
 } from 'domain/geometry/geodesy';
-import { measureSegmentsLengthM } from 'domain/geometry/line';
 
 import type { SharedRoute } from './routeLink';
 
@@ -59,7 +59,8 @@ function findCrossing(
 function removeZone(
   line: readonly Coordinate[],
   center: Coordinate,
-): Coordinate[][] {
+): { parts: Coordinate[][]; removedM: number } {
+  let removedM = 0;
   let part = line.slice(0, 1);
   const parts = [part];
   for (let index = 1; index < line.length; index++) {
@@ -68,6 +69,8 @@ function removeZone(
     const crossing = findCrossing(center, from, to);
     if (crossing) {
       const { entry, exit } = crossing;
+      removedM +=
+        (Math.min(exit, 1) - Math.max(entry, 0)) * measureDistanceM(from, to);
       if (entry > 0) part.push(interpolateCoordinate(from, to, entry));
       part = exit < 1 ? [interpolateCoordinate(from, to, exit)] : [];
       parts.push(part);
@@ -75,11 +78,11 @@ function removeZone(
     part.push(to);
   }
   // Each vertex inside the zone is left alone in its part.
-  return parts.filter(({ length }) => length > 1);
+  return { parts: parts.filter(({ length }) => length > 1), removedM };
 }
 
 /**
- * Removes every part of `route` inside the zone around its start, later passes included, and scales the figures.
+ * Removes every part of `route` inside the zone around its start, later passes included, and shortens the figures.
  * @returns Null when the whole route is inside the zone.
  */
 export function hideRouteStart(
@@ -91,18 +94,21 @@ export function hideRouteStart(
     offset.bearingFraction * 360,
     Math.sqrt(offset.areaFraction) * MAX_CENTER_OFFSET_M,
   );
-  const segments = route.segments.flatMap((line) => removeZone(line, center));
-  const keptM = measureSegmentsLengthM(segments);
-  if (keptM === 0) return null;
+  const results = route.segments.map((line) => removeZone(line, center));
+  const segments = results.flatMap(({ parts }) => parts);
+  const keptM = results.reduce(
+    (distanceM, { removedM }) => distanceM - removedM,
+    route.distanceM,
+  );
+  if (segments.length === 0 || keptM <= 0) return null;
 
-  const keptFraction = keptM / measureSegmentsLengthM(route.segments);
   return {
     name: route.name,
     segments,
-    distanceM: Math.round(route.distanceM * keptFraction),
+    distanceM: Math.round(keptM),
     durationS:
       route.durationS === null
         ? null
-        : Math.round(route.durationS * keptFraction),
+        : Math.round((route.durationS * keptM) / route.distanceM),
   };
 }
