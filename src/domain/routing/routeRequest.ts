@@ -22,7 +22,7 @@ export interface RequestPoint extends Coordinate {
   heading?: number;
 }
 
-export interface RequestOptions {
+export interface RouterOptions {
   /** Routers return alternatives only for a request of two points. */
   alternatives: boolean;
   avoidMotorways: boolean;
@@ -46,6 +46,6 @@ export interface RouterRoute {
  */
 export type RequestRoutes = (
   points: readonly RequestPoint[],
-  options: RequestOptions,
+  options: RouterOptions,
   signal?: AbortSignal,
 ) => Promise<RouterRoute[]>;

@@ -4,7 +4,7 @@ import { createRoutedPath, type RoutedPath } from './path';
 import { ProviderError } from './providerError';
 import type { RoutePreferences } from './routePlan';
 import type {
-  RequestOptions,
+  RouterOptions,
   RequestPoint,
   RequestRoutes,
 } from './routeRequest';
@@ -32,12 +32,12 @@ export interface SearchSession {
   /** For a request without which no route exists. Resolves to the router's first choice and its alternatives. */
   requestPaths(
     points: readonly RequestPoint[],
-    overrides?: Partial<RequestOptions>,
+    overrides?: Partial<RouterOptions>,
   ): Promise<RoutedPath[]>;
   /** For one candidate of many. Resolves to null when the request fails or is not sent. */
   requestCandidate(
     points: readonly RequestPoint[],
-    overrides?: Partial<RequestOptions>,
+    overrides?: Partial<RouterOptions>,
   ): Promise<RoutedPath | null>;
   canRequest(): boolean;
   /** Throws the failure after which no more requests are sent, if there was one. */

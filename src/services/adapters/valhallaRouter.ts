@@ -11,7 +11,7 @@ import {
 import type { Twistiness } from 'domain/routing/routePlan';
 import type {
   PointRole,
-  RequestOptions,
+  RouterOptions,
   RequestPoint,
   RouterRoute,
 } from 'domain/routing/routeRequest';
@@ -95,7 +95,7 @@ const errorResponseSchema = z.object({
 
 function buildRequestBody(
   points: readonly RequestPoint[],
-  { alternatives, avoidMotorways, avoidTolls, vehicle, twist }: RequestOptions,
+  { alternatives, avoidMotorways, avoidTolls, vehicle, twist }: RouterOptions,
 ): object {
   const costing = vehicle === 'car' ? 'auto' : 'motorcycle';
   return {
