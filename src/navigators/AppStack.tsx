@@ -18,7 +18,10 @@ const Stack = createNativeStackNavigator<StackParams>();
 
 export function AppStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    // A back swipe from anywhere on the screen would compete with charts and maps.
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+    >
       <Stack.Screen name='Main' component={MainDrawer} />
       <Stack.Screen name='RoadDetail' component={RoadDetailScreen} />
       <Stack.Screen name='Preview' component={PreviewScreen} />

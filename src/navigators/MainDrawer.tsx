@@ -10,7 +10,7 @@ import { RecordScreen } from 'screens/record/RecordScreen';
 import { RoadBookScreen } from 'screens/roadBook/RoadBookScreen';
 import { SettingsScreen } from 'screens/settings/SettingsScreen';
 import { StatsScreen } from 'screens/stats/StatsScreen';
-import { colors, radius } from 'theme';
+import { colors, radius, spacing } from 'theme';
 
 import { DrawerMenu } from './DrawerMenu';
 import type { DrawerParams } from './routeParams';
@@ -25,6 +25,8 @@ export function MainDrawer(): ReactElement {
       screenOptions={{
         headerShown: false,
         drawerType: 'front',
+        // Narrow enough to leave a slider's thumb free at its minimum.
+        swipeEdgeWidth: spacing.lg,
         drawerStyle: styles.drawer,
         overlayColor: colors.scrim,
       }}

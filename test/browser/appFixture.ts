@@ -6,6 +6,31 @@ const SCREEN_SIZES = [
 ];
 const ANIMATION_MS = 450;
 
+/** Runs in the page. Doubles body text and, as AppText does, enlarges headings and figures less. */
+function enlargeText() {
+  const elements = [
+    ...document.querySelectorAll('[dir="auto"], [dir="auto"] span, input'),
+  ].filter(
+    (element) =>
+      !element.dataset.enlarged &&
+      !element.closest(
+        '[aria-label="Open the development panel"], [role="img"]',
+      ),
+  );
+  const styles = elements.map((element) => ({ ...getComputedStyle(element) }));
+  elements.forEach((element, index) => {
+    const { fontFamily, fontSize, lineHeight } = styles[index];
+    const size = parseFloat(fontSize);
+    if (fontFamily.includes('ionicons') || size > 40) return;
+    const scale = size >= 24 ? 1.4 : 2;
+    Object.assign(element.style, {
+      fontSize: `${size * scale}px`,
+      lineHeight: `${parseFloat(lineHeight) * scale}px`,
+    });
+    element.dataset.enlarged = 'true';
+  });
+}
+
 function createAppDriver(page) {
   const findControl = (name, role = 'button') =>
     page.getByRole(role, { name, exact: typeof name === 'string' }).last();
@@ -37,6 +62,14 @@ function createAppDriver(page) {
         operation,
         argument,
       );
+    },
+
+    /** Approximates the system's largest text size, which a browser does not apply to React Native text. */
+    async captureWithLargeText(name) {
+      await page.waitForTimeout(ANIMATION_MS);
+      await page.evaluate(enlargeText);
+      await page.waitForTimeout(ANIMATION_MS);
+      await page.screenshot({ path: `screenshots/${name}.large-text.png` });
     },
 
     /** Writes screenshots/<name>.<width>.png at both screen sizes. */

@@ -41,7 +41,8 @@ export function ChartScrubber({
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction='pan-y'>
       <View
         accessible
-        role='slider'
+        // role='slider' does not set the adjustable trait on iOS.
+        accessibilityRole='adjustable'
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={STEP_ACTIONS}

@@ -33,7 +33,7 @@ it.each([
   [400, 1000],
 ])('reports a drag to offset %i as x = %i', async (offsetX, expectedX) => {
   const onCursorChange = renderChart();
-  await screen.findByRole('slider');
+  await screen.findByRole('adjustable');
 
   fireGestureHandler(getByGestureTestId('Elevation'), [
     { x: 50 },
@@ -53,7 +53,7 @@ it.each([
   (cursorX, actionName, expectedX) => {
     const onCursorChange = renderChart(cursorX);
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName },
     });
 

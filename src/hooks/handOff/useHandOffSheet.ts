@@ -94,6 +94,10 @@ export function useHandOffSheet(
     };
   }, []);
 
+  function openPositions(positions: Coordinate[]): Promise<void> {
+    return links.openUrl(selection.app.buildUrl(positions, route));
+  }
+
   async function openLegAt(legIndex: number): Promise<void> {
     setOpeningLegIndex(legIndex);
     const positions = await refineLeg(selection.legs[legIndex], {
@@ -108,10 +112,6 @@ export function useHandOffSheet(
       ...current,
       openedLegIndexes: [...current.openedLegIndexes, legIndex],
     }));
-  }
-
-  function openPositions(positions: Coordinate[]): Promise<void> {
-    return links.openUrl(selection.app.buildUrl(positions, route));
   }
 
   const [runOpening, isOpening] = useSingleFlight(

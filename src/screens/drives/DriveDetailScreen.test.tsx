@@ -37,7 +37,7 @@ describe('Drive Detail', () => {
     await openDrive();
 
     fireEvent(
-      screen.getByRole('slider', { name: 'Speed' }),
+      screen.getByRole('adjustable', { name: 'Speed' }),
       'accessibilityAction',
       { nativeEvent: { actionName: 'increment' } },
     );
@@ -84,7 +84,7 @@ describe('Drive Detail', () => {
     expect(
       screen.getByText('The phone reported no heights on this drive.'),
     ).toBeOnTheScreen();
-    expect(screen.getAllByRole('slider')).toHaveLength(1);
+    expect(screen.getAllByRole('adjustable')).toHaveLength(1);
   });
 
   test('a drive without points still shows its memory, and cannot be driven again', async () => {

@@ -15,7 +15,7 @@ async function requestMemory({ memoryCount = 0, isPro = false } = {}) {
   });
   await openFirstDrive();
   fireEvent(
-    screen.getByRole('slider', { name: 'Speed' }),
+    screen.getByRole('adjustable', { name: 'Speed' }),
     'accessibilityAction',
     { nativeEvent: { actionName: 'increment' } },
   );

@@ -44,7 +44,7 @@ test('the chart starts on the busiest month of the latest year, and steps to the
   await openStats({ isPro: true });
   await screen.findByText('September · 1 drive · 214 km · 4 h 00 min');
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 
@@ -59,7 +59,7 @@ test('a drive counts in the year of its own time zone', async () => {
   await press('Previous year');
 
   expect(
-    screen.getByRole('slider', { name: 'Distance by month in 2025' }),
+    screen.getByRole('adjustable', { name: 'Distance by month in 2025' }),
   ).toBeOnTheScreen();
   expect(
     screen.getByText('January · 1 drive · 36 km · 30 min'),
