@@ -3,7 +3,9 @@ import { measureDistanceM } from 'domain/geometry/geodesy';
 import { measureIntervalS, type Sample } from './locationFix';
 
 const MIN_ASCENT_STEP_M = 3;
-const SMOOTHING_TIME_CONSTANT_S = 4;
+const SMOOTHING_TIME_CONSTANT_S = 3;
+/** Height error wanders with time and a road's height with distance, so slow traffic needs more smoothing. */
+const SMOOTHING_DISTANCE_M = 60;
 /** An altitude is false when it differs by more than this error plus the steepest grade. */
 const MAX_ALTITUDE_ERROR_M = 20;
 const MAX_GRADE = 0.3;
@@ -14,10 +16,13 @@ interface AltitudeLevel {
   /** The last sample with a plausible altitude. */
   sample: Sample;
   altM: number;
+  /** `altM` smoothed over time. */
+  recentM: number;
+  /** `recentM` smoothed over distance. */
   smoothedM: number;
   /** Ascent is measured from here; it moves with every change above MIN_ASCENT_STEP_M. */
   referenceM: number;
-  /** The change of `smoothedM` since the position last changed. */
+  /** The change of `recentM` since the position last changed. */
   parkedChangeM: number;
 }
 
@@ -36,6 +41,11 @@ export function createAscentEstimator(): AscentEstimator {
   return { level: null, rejectedCount: 0 };
 }
 
+/** The weight of a new value in exponential smoothing, `step` after the previous one. */
+function getSmoothingWeight(step: number, scale: number): number {
+  return 1 - Math.exp(-step / scale);
+}
+
 function moveReference(level: AltitudeLevel, altitudeM: number): number {
   const changeM = altitudeM - level.referenceM;
   if (Math.abs(changeM) <= MIN_ASCENT_STEP_M) return 0;
@@ -45,8 +55,11 @@ function moveReference(level: AltitudeLevel, altitudeM: number): number {
 
 /** The change during a stop is drift, except for what a crawl of `edgeM` can have climbed. */
 function discardParkedDrift(level: AltitudeLevel, edgeM: number): void {
-  const driftM = Math.abs(level.parkedChangeM) - MAX_GRADE * edgeM;
-  if (driftM > 0) level.referenceM += Math.sign(level.parkedChangeM) * driftM;
+  const driftM =
+    Math.sign(level.parkedChangeM) *
+    Math.max(0, Math.abs(level.parkedChangeM) - MAX_GRADE * edgeM);
+  level.smoothedM += driftM;
+  level.referenceM += driftM;
   level.parkedChangeM = 0;
 }
 
@@ -64,6 +77,7 @@ export function estimateAscent(
     estimator.level = {
       sample,
       altM,
+      recentM: altM,
       smoothedM: altM,
       referenceM: altM,
       parkedChangeM: 0,
@@ -72,20 +86,20 @@ export function estimateAscent(
     return { altM, addedAscentM: 0 };
   }
 
-  const maxChangeM =
-    MAX_ALTITUDE_ERROR_M + MAX_GRADE * measureDistanceM(level.sample, sample);
+  const distanceM = measureDistanceM(level.sample, sample);
+  const maxChangeM = MAX_ALTITUDE_ERROR_M + MAX_GRADE * distanceM;
   if (Math.abs(altM - level.altM) > maxChangeM) {
     estimator.rejectedCount++;
     return { altM: null, addedAscentM: 0 };
   }
 
-  const weight =
-    1 -
-    Math.exp(
-      -measureIntervalS(level.sample, sample) / SMOOTHING_TIME_CONSTANT_S,
+  const changeM =
+    (altM - level.recentM) *
+    getSmoothingWeight(
+      measureIntervalS(level.sample, sample),
+      SMOOTHING_TIME_CONSTANT_S,
     );
-  const changeM = (altM - level.smoothedM) * weight;
-  level.smoothedM += changeM;
+  level.recentM += changeM;
   level.sample = sample;
   level.altM = altM;
   estimator.rejectedCount = 0;
@@ -94,12 +108,18 @@ export function estimateAscent(
     return { altM, addedAscentM: 0 };
   }
   discardParkedDrift(level, edgeM);
+  level.smoothedM +=
+    (level.recentM - level.smoothedM) *
+    getSmoothingWeight(distanceM, SMOOTHING_DISTANCE_M);
   return { altM, addedAscentM: moveReference(level, level.smoothedM) };
 }
 
 /** The ascent that smoothing still owes when a segment ends during a climb. */
 export function flushAscentEstimator({ level }: AscentEstimator): number {
-  return level?.parkedChangeM === 0 && level.smoothedM >= level.referenceM
-    ? moveReference(level, level.altM)
-    : 0;
+  if (!level || level.smoothedM < level.referenceM) return 0;
+  const { altM, recentM, parkedChangeM } = level;
+  return moveReference(
+    level,
+    parkedChangeM === 0 ? altM : recentM - parkedChangeM,
+  );
 }

@@ -20,6 +20,11 @@ const CENTER_TIME_CONSTANT_S = 30;
 /** This far beyond the drift radius, even a crawl below the moving speed is travel. */
 const MAX_CRAWL_M = 100;
 const MIN_ACCURACY_M = 4;
+/** After this many moving samples, the measured jitter can shrink the drift radius. */
+const MIN_HOP_SAMPLE_COUNT = 3;
+const JITTER_WEIGHT = 0.1;
+/** Drift accumulates to at most about this many times the jitter. */
+const DRIFT_TO_JITTER_RATIO = 15;
 
 interface Stop {
   /** Where the vehicle stopped. Every sample of the stop is moved here. */
@@ -36,6 +41,8 @@ export interface StopFilter {
   beforePrevious: Sample | null;
   /** Consecutive samples that looked like movement. */
   movingCount: number;
+  /** The running mean distance between consecutive parked samples. It starts at the accuracy. */
+  jitterM: number;
   stop: Stop | null;
 }
 
@@ -46,7 +53,13 @@ export interface ClassifiedSample {
 }
 
 export function createStopFilter(): StopFilter {
-  return { previous: null, beforePrevious: null, movingCount: 0, stop: null };
+  return {
+    previous: null,
+    beforePrevious: null,
+    movingCount: 0,
+    jitterM: 0,
+    stop: null,
+  };
 }
 
 /** How far a parked position can wander. It takes less to confirm a reported speed than to refute one. */
@@ -54,6 +67,17 @@ function getDriftRadiusM({ speedMs, accM }: Sample): number {
   const accuracyM = Math.max(accM, MIN_ACCURACY_M);
   if (speedMs > MIN_MOVING_SPEED_MS) return accuracyM;
   return accuracyM * (speedMs < 0 ? 3 : 5);
+}
+
+/** A steady receiver shows a hop in a traffic queue that is shorter than its stated accuracy. */
+function getDepartureRadiusM(
+  { movingCount, jitterM }: StopFilter,
+  sample: Sample,
+): number {
+  const radiusM = getDriftRadiusM(sample);
+  return movingCount >= MIN_HOP_SAMPLE_COUNT && sample.speedMs !== 0
+    ? Math.min(radiusM, MIN_ACCURACY_M + DRIFT_TO_JITTER_RATIO * jitterM)
+    : radiusM;
 }
 
 function looksLikeMovement(
@@ -110,7 +134,7 @@ function holdSample(
   intervalS: number,
 ): ClassifiedSample[] {
   stop.held.push(sample);
-  const radiusM = getDriftRadiusM(sample);
+  const radiusM = getDepartureRadiusM(filter, sample);
   if (
     (filter.movingCount >= 2 &&
       measureDistanceM(stop.center, sample) > radiusM) ||
@@ -151,6 +175,7 @@ export function filterStop(
 
   if (!previous) {
     filter.stop = createStop(sample);
+    filter.jitterM = sample.accM;
     return [{ sample, isMoving: false }];
   }
   // After a long gap, the speed at its end does not say whether the gap was driven.
@@ -160,6 +185,10 @@ export function filterStop(
     deriveSpeedMs(previous, sample) <= MIN_MOVING_SPEED_MS;
   if (!filter.stop && isMovement && !isParkedGap) {
     return [{ sample, isMoving: true }];
+  }
+  if (filter.stop && !isMovement) {
+    filter.jitterM +=
+      (measureDistanceM(previous, sample) - filter.jitterM) * JITTER_WEIGHT;
   }
   filter.stop ??= createStop(previous);
   return holdSample(filter, filter.stop, sample, intervalS);

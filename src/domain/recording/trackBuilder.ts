@@ -1,4 +1,5 @@
 import { measureDistanceM } from 'domain/geometry/geodesy';
+import { measureSegmentsLengthM } from 'domain/geometry/line';
 import type { SampleInterval } from 'domain/settings/settings';
 
 import {
@@ -8,6 +9,7 @@ import {
   type AscentEstimator,
 } from './ascentEstimator';
 import type { DriveTotals, TrackPoint } from './drive';
+import { hasJitter, smoothJitter } from './jitterSmoother';
 import {
   createJumpFilter,
   filterJump,
@@ -200,8 +202,12 @@ export function buildTrack(
       ? addSample(builder, sample)
       : [],
   );
-  return {
-    points: dropStationarySegments(points.concat(flushTrackBuilder(builder))),
-    totals: builder.totals,
-  };
+  const drivenPoints = dropStationarySegments(
+    points.concat(flushTrackBuilder(builder)),
+  );
+  if (!hasJitter(drivenPoints))
+    return { points: drivenPoints, totals: builder.totals };
+  const smoothedPoints = smoothJitter(drivenPoints);
+  const distanceM = measureSegmentsLengthM(splitIntoSegments(smoothedPoints));
+  return { points: smoothedPoints, totals: { ...builder.totals, distanceM } };
 }
