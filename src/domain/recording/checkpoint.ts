@@ -1,6 +1,7 @@
 import type { SampleInterval } from 'domain/settings/settings';
 
 import type { TrackPoint } from './drive';
+import { createDriveClock, type DriveClock } from './driveClock';
 import {
   isAccurateFix,
   isSampleDue,
@@ -28,6 +29,8 @@ interface Period {
 /** All that a new process needs to continue a drive without reading its points. */
 export interface Checkpoint {
   sampleSec: SampleInterval;
+  /** Every other time in the checkpoint, and every sample's, is by this clock. */
+  driveClock: DriveClock;
   periods: Period[];
   /** The most recorded time that the drive may have; null without a limit. */
   limitMs: number | null;
@@ -50,6 +53,7 @@ export function createCheckpoint(
 ): Checkpoint {
   return {
     sampleSec,
+    driveClock: createDriveClock(startMs),
     periods: [{ startMs, endMs: null }],
     limitMs,
     hasWarnedOfLimit: false,

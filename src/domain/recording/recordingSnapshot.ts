@@ -9,6 +9,7 @@ import {
   type RecordedTime,
 } from './checkpoint';
 import type { DriveState, DriveTotals } from './drive';
+import { getClockOffsetMs } from './driveClock';
 import { MIN_MOVING_SPEED_MS } from './stopFilter';
 
 /** The signal counts as lost when a sample is this much overdue. */
@@ -23,7 +24,7 @@ export interface ActiveDrive {
   checkpoint: Checkpoint;
 }
 
-/** What the Record screen and the lock screen show of the drive in progress. */
+/** What the Record screen and the lock screen show of the drive in progress. Its times are by the phone's clock. */
 export interface RecordingSnapshot extends DriveTotals {
   driveId: string;
   name: string;
@@ -56,7 +57,9 @@ export function createSnapshot(
   isInterrupted: boolean,
 ): RecordingSnapshot {
   const { builder, sampleSec, limitMs } = checkpoint;
+  const offsetMs = getClockOffsetMs(checkpoint.driveClock);
   const recordedTime = getRecordedTime(checkpoint);
+  const { completedMs, runningSinceMs } = recordedTime;
   const sample = builder.jumpFilter.previous ?? builder.lastSample;
   return {
     ...builder.totals,
@@ -72,9 +75,13 @@ export function createSnapshot(
           ),
           runningSinceMs: null,
         }
-      : recordedTime,
+      : {
+          completedMs,
+          runningSinceMs:
+            runningSinceMs === null ? null : runningSinceMs - offsetMs,
+        },
     limitMs,
-    lastSampleMs: builder.lastSample?.t ?? null,
+    lastSampleMs: builder.lastSample && builder.lastSample.t - offsetMs,
     position: sample && { lat: sample.lat, lng: sample.lng },
     speedMs: getCurrentSpeedMs(checkpoint),
     altM: builder.segment.ascentEstimator.level?.altM ?? sample?.altM ?? null,

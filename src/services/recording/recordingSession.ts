@@ -5,8 +5,14 @@ import {
   getLimitTimeMs,
   openPeriod,
   skipInterruption,
+  type Checkpoint,
   type TrackChange,
 } from 'domain/recording/checkpoint';
+import {
+  advanceDriveClock,
+  getClockOffsetMs,
+  toDriveTime,
+} from 'domain/recording/driveClock';
 import type { LocationFix } from 'domain/recording/locationFix';
 import { getDueLimitAction } from 'domain/recording/recordingLimit';
 import {
@@ -57,13 +63,20 @@ export function createRecordingSession(
   const getSnapshot = (): RecordingSnapshot =>
     createSnapshot(drive, isInterrupted);
 
-  const getEndTimeMs = (): number =>
-    isInterrupted ? getLastActivityMs(drive.checkpoint) : clock.getTime();
+  const getEndTimeMs = (nowMs: number): number =>
+    isInterrupted ? getLastActivityMs(drive.checkpoint) : nowMs;
 
   const isReceivingSamples = (): boolean =>
     drive.state === 'recording' &&
     !isInterrupted &&
     getSignalState(getSnapshot(), clock.getTime()) === 'good';
+
+  /** A copy of the checkpoint to change, and the present time by its clock. */
+  function beginChange(): { checkpoint: Checkpoint; nowMs: number } {
+    const checkpoint = structuredClone(drive.checkpoint);
+    const nowMs = advanceDriveClock(checkpoint.driveClock, clock.getTime());
+    return { checkpoint, nowMs };
+  }
 
   async function commit(
     changedDrive: ActiveDrive,
@@ -76,12 +89,12 @@ export function createRecordingSession(
   }
 
   async function changeState(state: ActiveDrive['state']): Promise<void> {
-    const { checkpoint } = structuredClone(drive);
+    const { checkpoint, nowMs } = beginChange();
     const continuesPeriod = state === 'recording' && isReceivingSamples();
     const points = continuesPeriod
       ? []
-      : closePeriod(checkpoint, getEndTimeMs());
-    if (state === 'recording') openPeriod(checkpoint, clock.getTime());
+      : closePeriod(checkpoint, getEndTimeMs(nowMs));
+    if (state === 'recording') openPeriod(checkpoint, nowMs);
     await commit({ ...drive, state, checkpoint }, { samples: [], points });
     isRecovered = false;
     lockScreen.showStatus(getSnapshot());
@@ -93,10 +106,11 @@ export function createRecordingSession(
     isRecovered: () => isRecovered,
     isReceivingSamples,
 
-    async addFixes(fixes) {
-      if (isInterrupted && fixes.length === 0) return false;
-      const nowMs = clock.getTime();
-      const { checkpoint } = structuredClone(drive);
+    async addFixes(reportedFixes) {
+      if (isInterrupted && reportedFixes.length === 0) return false;
+      const { checkpoint, nowMs } = beginChange();
+      const { driveClock } = checkpoint;
+      const fixes = reportedFixes.map((fix) => toDriveTime(driveClock, fix));
       const heldPoints = isInterrupted
         ? skipInterruption(checkpoint, fixes, nowMs)
         : [];
@@ -111,7 +125,15 @@ export function createRecordingSession(
       const limitAction = getDueLimitAction(checkpoint, timeMs);
       if (limitAction === 'warn') checkpoint.hasWarnedOfLimit = true;
 
-      if (samples.length > 0 || isInterrupted || limitAction === 'warn') {
+      const hasClockChanged =
+        getClockOffsetMs(driveClock) !==
+        getClockOffsetMs(drive.checkpoint.driveClock);
+      if (
+        samples.length > 0 ||
+        isInterrupted ||
+        hasClockChanged ||
+        limitAction === 'warn'
+      ) {
         await commit(
           { ...drive, checkpoint },
           { samples, points: heldPoints.concat(points) },
@@ -137,8 +159,8 @@ export function createRecordingSession(
     resume: () => changeState('recording'),
 
     finish(isLimitReached) {
-      const { checkpoint } = structuredClone(drive);
-      closePeriod(checkpoint, getEndTimeMs());
+      const { checkpoint, nowMs } = beginChange();
+      closePeriod(checkpoint, getEndTimeMs(nowMs));
       const endedAt = new Date(getLastActivityMs(checkpoint)).toISOString();
       return repository.finishDrive(drive, { endedAt, isLimitReached });
     },
