@@ -23,10 +23,11 @@ export function RecordingBar(): ReactElement | null {
 
   const { icon, tone } = PHASE_LOOKS[recording.phase];
   const { content, container } = TONES[tone];
+  const phaseKey = recording.isWriteFailing
+    ? 'recording.bar.notSaving'
+    : (`recording.phase.${recording.phase}` as const);
   const phase = t(
-    recording.isWriteFailing
-      ? 'recording.bar.notSaving'
-      : `recording.phase.${recording.phase}`,
+    recording.isFinishing ? 'recording.controls.saving' : phaseKey,
   );
   const summary = `${formatElapsedTime(recording.elapsedMs / 1000)} · ${formatDistance(recording.snapshot.distanceM, 1).text}`;
   return (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from 'components/ui/AppText';
 import { Button } from 'components/ui/Button';
-import { TIER_LIMITS } from 'domain/tiers/limits';
+import { FREE_LIMIT_HOURS } from 'domain/recording/recordingLimit';
 import { useAppSelector } from 'hooks/common/useAppStore';
 import type { RecordScreenState } from 'hooks/record/useRecordScreen';
 import { selectTier } from 'store/slices/tierSlice';
@@ -20,9 +20,8 @@ interface Props extends RecordScreenState {
 }
 
 export function RecordingControls({
-  recording: { phase },
+  recording: { phase, isFinishing },
   isStarting,
-  isFinishing,
   isLocatingMemory,
   isCompact,
   canNavigate,
@@ -33,14 +32,26 @@ export function RecordingControls({
   navigateRest,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const limitS = TIER_LIMITS[useAppSelector(selectTier)].recordingSeconds;
+  const tier = useAppSelector(selectTier);
+
+  if (isFinishing) {
+    return (
+      <Button
+        isLarge
+        isBusy
+        variant='secondary'
+        label={t('recording.controls.saving')}
+        onPress={stop}
+      />
+    );
+  }
 
   if (!phase) {
     return (
       <>
-        {Number.isFinite(limitS) && (
+        {tier === 'free' && (
           <AppText variant='caption' color='textSecondary' isCentered>
-            {t('recording.freeLimitNote', { hours: limitS / 3600 })}
+            {t('recording.freeLimitNote', { hours: FREE_LIMIT_HOURS })}
           </AppText>
         )}
         <Button
@@ -101,7 +112,6 @@ export function RecordingControls({
           variant='danger'
           icon={isCompact ? undefined : 'stop'}
           label={t('recording.controls.stop')}
-          isBusy={isFinishing}
           onPress={stop}
           style={buttonStyle}
         />

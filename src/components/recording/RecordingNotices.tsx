@@ -44,6 +44,7 @@ export function RecordingNotices({
           tone='error'
           icon='location-outline'
           title={t(`recording.access.${accessProblem}.title`)}
+          isLarge
           action={{ label: t('common.openSettings'), onPress: openSettings }}
         />
       )}
@@ -62,6 +63,7 @@ export function RecordingNotices({
           title={t('recording.limit.warning', {
             count: Math.max(1, Math.ceil(remainingMs / 60_000)),
           })}
+          isLarge
           action={{
             label: t('recording.limit.upgrade'),
             onPress: () => navigation.navigate('Upgrade'),
@@ -76,6 +78,7 @@ export function RecordingNotices({
           message={
             snapshot ? undefined : t('recording.access.background.message')
           }
+          isLarge
           action={{
             label: t('recording.access.background.allow'),
             onPress: allowBackground,
@@ -90,6 +93,7 @@ export function RecordingNotices({
           message={t('recording.route.planned', {
             distance: formatDistance(plannedRoute.distanceM).text,
           })}
+          isLarge
           action={{ label: t('recording.route.remove'), onPress: removeRoute }}
         />
       )}

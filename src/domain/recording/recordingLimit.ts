@@ -3,6 +3,7 @@ import { TIER_LIMITS, type Tier } from 'domain/tiers/limits';
 import { getLimitTimeMs, type Checkpoint } from './checkpoint';
 
 export const LIMIT_WARNING_MS = 10 * 60_000;
+export const FREE_LIMIT_HOURS = TIER_LIMITS.free.recordingSeconds / 3600;
 
 /** Null without a limit, because JSON has no Infinity. */
 export function getRecordingLimitMs(tier: Tier): number | null {

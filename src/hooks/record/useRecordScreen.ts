@@ -30,7 +30,6 @@ export interface RecordScreenState {
   /** What only the system's settings can change. */
   accessProblem: Exclude<LocationAccess, 'granted' | 'undetermined'> | null;
   isStarting: boolean;
-  isFinishing: boolean;
   isLocatingMemory: boolean;
   canNavigate: boolean;
   start(): void;
@@ -116,7 +115,7 @@ export function useRecordScreen(): RecordScreenState {
   const [togglePause] = useSingleFlight(() =>
     phase === 'recording' ? commands.pause() : commands.resume(),
   );
-  const [finish, isFinishing] = useSingleFlight(commands.finishAndOpen);
+  const [finish] = useSingleFlight(commands.finishAndOpen);
 
   async function stop(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -153,7 +152,6 @@ export function useRecordScreen(): RecordScreenState {
     accessProblem:
       access === 'granted' || access === 'undetermined' ? null : access,
     isStarting,
-    isFinishing,
     isLocatingMemory,
     canNavigate: routeProgress !== null && routeProgress.status !== 'arrived',
     start,

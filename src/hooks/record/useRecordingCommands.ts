@@ -5,7 +5,11 @@ import { showToast } from 'components/feedback/toasts';
 import type { Route } from 'domain/routes/route';
 import { useAppDispatch } from 'hooks/common/useAppStore';
 import { useServices } from 'hooks/common/useServices';
-import { resumeDrive, startDrive } from 'store/actions/recordingActions';
+import {
+  finishDrive,
+  resumeDrive,
+  startDrive,
+} from 'store/actions/recordingActions';
 
 type Command = 'start' | 'pause' | 'resume' | 'finish';
 
@@ -47,8 +51,8 @@ export function useRecordingCommands(): RecordingCommands {
     start: (route) => runCommand('start', () => dispatch(startDrive(route))),
     pause: () => runCommand('pause', () => recorder.pause()),
     resume: () => runCommand('resume', () => dispatch(resumeDrive())),
-    finish: () => runCommand('finish', () => recorder.finish()),
+    finish: () => runCommand('finish', () => dispatch(finishDrive())),
     finishAndOpen: () =>
-      runCommand('finish', () => recorder.finish().then(openDrive)),
+      runCommand('finish', () => dispatch(finishDrive()).then(openDrive)),
   };
 }

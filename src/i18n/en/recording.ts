@@ -26,9 +26,9 @@ export const recording = {
     warning_one: '{{count}} minute of recording left',
     warning_other: '{{count}} minutes of recording left',
     warningBody:
-      'Free recordings stop and save at 2 hours. Pro has no time limit.',
+      'Free recordings stop and save at {{hours}} hours. Pro has no time limit.',
     upgrade: 'Get Pro',
-    stopped: 'Recording stopped at 2 hours',
+    stopped: 'Recording stopped at {{hours}} hours',
     stoppedBody:
       'Your drive is saved. Start a new recording, or get Pro to record without a limit.',
   },
@@ -49,6 +49,7 @@ export const recording = {
     pause: 'Pause',
     resume: 'Resume',
     stop: 'Stop',
+    saving: 'Saving…',
     addMemory: 'Add memory',
   },
   freeLimitNote: 'Free recordings stop and save at {{hours}} hours.',

@@ -84,6 +84,17 @@ describe('a recording', () => {
     ]);
   });
 
+  test('shows that it is saving in place of its controls', async () => {
+    const { services } = await startRecording();
+    jest
+      .spyOn(services.recorder, 'finish')
+      .mockReturnValue(new Promise(() => {}));
+    await press('Stop');
+    await press('Stop and save');
+    await screen.findByRole('button', { name: 'Saving…', busy: true });
+    expect(screen.queryByRole('button', { name: 'Pause' })).toBeNull();
+  });
+
   test('says so when it stops with nothing to save', async () => {
     await startRecording();
     await press('Stop');

@@ -27,8 +27,9 @@ export function RecordScreen(): ReactElement {
 
   if (accessProblem && !phase) {
     return (
-      <Page navigationKind='menu' barTitle={t('common.menu.Record')}>
+      <Page isLarge navigationKind='menu' barTitle={t('common.menu.Record')}>
         <StatusView
+          isLarge
           kind='empty'
           icon='location-outline'
           title={t(`recording.access.${accessProblem}.title`)}
@@ -45,6 +46,7 @@ export function RecordScreen(): ReactElement {
 
   return (
     <Page
+      isLarge
       navigationKind='menu'
       barTitle={t('common.menu.Record')}
       actions={phase && <RecordingBadges phase={phase} signal={signal} />}

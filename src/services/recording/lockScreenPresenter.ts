@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import pLimit from 'p-limit';
 
 import { measureElapsedMs } from 'domain/recording/checkpoint';
+import { FREE_LIMIT_HOURS } from 'domain/recording/recordingLimit';
 import {
   getSignalState,
   type RecordingSnapshot,
@@ -94,13 +95,13 @@ export function createLockScreenPresenter({
           title: t('recording.limit.warning', {
             count: Math.ceil(remainingMs / 60_000),
           }),
-          body: t('recording.limit.warningBody'),
+          body: t('recording.limit.warningBody', { hours: FREE_LIMIT_HOURS }),
         }),
       ),
     announceLimitStop: () =>
       present(() =>
         recordingDisplay.showAlert({
-          title: t('recording.limit.stopped'),
+          title: t('recording.limit.stopped', { hours: FREE_LIMIT_HOURS }),
           body: t('recording.limit.stoppedBody'),
         }),
       ),

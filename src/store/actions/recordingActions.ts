@@ -11,6 +11,7 @@ import {
   driveClosed,
   driveOpened,
   driveUpdated,
+  finishStatusChanged,
   permissionsChecked,
   writeStatusChanged,
 } from 'store/slices/recordingSlice';
@@ -105,6 +106,16 @@ export function startDrive(route: Route | null): AppThunk<Promise<void>> {
       console.warn('Requesting the notification permission failed', error);
     });
     await recorder.start(route);
+  };
+}
+
+/** Resolves with the id of the saved drive, or null when there was nothing to save. */
+export function finishDrive(): AppThunk<Promise<string | null>> {
+  return (dispatch, _getState, { recorder }) => {
+    dispatch(finishStatusChanged(true));
+    return recorder
+      .finish()
+      .finally(() => dispatch(finishStatusChanged(false)));
   };
 }
 

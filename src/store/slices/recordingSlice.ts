@@ -29,6 +29,7 @@ export interface RecordingState extends LiveDrive {
   /** An earlier launch left the drive recording, and Resume or Finish is still to be offered. */
   isRecovered: boolean;
   isWriteFailing: boolean;
+  isFinishing: boolean;
   hasUnseenLimitStop: boolean;
 }
 
@@ -40,6 +41,7 @@ const initialState: RecordingState = {
   plannedRoute: null,
   isRecovered: false,
   isWriteFailing: false,
+  isFinishing: false,
   hasUnseenLimitStop: false,
 };
 
@@ -88,6 +90,9 @@ export const recordingSlice = createSlice({
     writeStatusChanged(state, { payload }: PayloadAction<boolean>) {
       state.isWriteFailing = payload;
     },
+    finishStatusChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isFinishing = payload;
+    },
     limitStopSeen(state) {
       state.hasUnseenLimitStop = false;
     },
@@ -108,6 +113,7 @@ export const {
   permissionsChecked,
   recoveryOffered,
   writeStatusChanged,
+  finishStatusChanged,
   limitStopSeen,
 } = recordingSlice.actions;
 export const { selectHasActiveDrive } = recordingSlice.selectors;

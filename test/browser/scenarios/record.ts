@@ -47,6 +47,10 @@ test('record: before the start', async ({ app }) => {
   await app.capture('record-background-denied');
   await setLocationControls(app, { access: 'approximate' });
   await app.capture('record-approximate');
+  await setLocationControls(app, { access: 'denied' });
+  await app.capture('record-denied');
+  await setLocationControls(app, { access: 'servicesOff' });
+  await app.capture('record-services-off');
   await setLocationControls(app, {
     access: 'granted',
     backgroundPermission: 'granted',
@@ -91,6 +95,38 @@ test('record: following a route', async ({ app }) => {
   await app.press('Stop');
   await app.press('Stop and save');
   await app.expectText('Top speed');
+});
+
+test.describe(() => {
+  test.use({ expectedMessage: /^Storing \d+ fixes failed/ });
+
+  test('record: failures and saving', async ({ app }) => {
+    const setDiskFull = (isDiskFull) =>
+      app.control(({ adapters }, value) => {
+        adapters.databaseFile.controls.isDiskFull = value;
+      }, isDiskFull);
+
+    await app.openMenuEntry('Record');
+    await app.press('Start recording');
+    await app.expectText('Recording');
+    await driveThrough(app, POSITIONS.slice(0, 300));
+    await setDiskFull(true);
+    await driveThrough(app, POSITIONS.slice(300, 305));
+    await app.expectText('Your drive is not being saved');
+    await app.capture('record-write-failing');
+    await setDiskFull(false);
+    await setLocationControls(app, { access: 'servicesOff' });
+    await app.expectText('Location is switched off');
+    await app.capture('record-services-off-mid-drive');
+    await setLocationControls(app, { access: 'granted' });
+    await app.control(({ services }) => {
+      services.recorder.finish = () => new Promise(() => {});
+    });
+    await app.press('Stop');
+    await app.press('Stop and save');
+    await app.expectText('Saving…');
+    await app.capture('record-saving');
+  });
 });
 
 test('record: recovery and the limit', async ({ app }) => {
