@@ -35,7 +35,7 @@ export function DriveCard({ drive, onOpen }: Props): ReactElement {
     <Card
       label={[drive.name, start, ...figures, ...memoryFacts].join(', ')}
       onPress={() => onOpen(drive.id)}
-      style={styles.card}
+      isRow
     >
       <PathThumbnail path={drive.thumbnail} />
       <View style={styles.text}>
@@ -67,12 +67,6 @@ export function DriveCard({ drive, onOpen }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-  },
   text: { flex: 1 },
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   name: { flex: 1 },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from 'components/ui/AppText';
@@ -15,6 +15,8 @@ interface Props {
   icon?: IconGlyph;
   action?: LabelledAction;
   secondaryAction?: LabelledAction;
+  /** Below the text, with the actions. */
+  children?: ReactNode;
   /** Sized for gloves. */
   isLarge?: boolean;
 }
@@ -27,6 +29,7 @@ export function StatusView({
   icon = 'alert-circle-outline',
   action,
   secondaryAction,
+  children,
   isLarge,
 }: Props): ReactElement {
   return (
@@ -51,6 +54,7 @@ export function StatusView({
         )}
       </View>
       <View style={styles.actions}>
+        {children}
         {action && <Button {...action} isLarge={isLarge} />}
         {secondaryAction && (
           <Button {...secondaryAction} variant='text' isLarge={isLarge} />

@@ -25,7 +25,7 @@ export function LegCard({
   badges,
 }: Props): ReactElement {
   return (
-    <Card style={styles.card}>
+    <Card isRow>
       <LegThumbnail line={line} leg={leg} />
       <View style={styles.text}>
         <AppText variant='title'>{title}</AppText>
@@ -39,12 +39,6 @@ export function LegCard({
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-  },
   text: { flex: 1, gap: spacing.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });

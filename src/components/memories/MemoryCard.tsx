@@ -35,7 +35,7 @@ export function MemoryCard({ memory, drive, onOpen }: Props): ReactElement {
     <Card
       label={[kindName, memory.text, pinText].filter(Boolean).join(', ')}
       onPress={() => onOpen(memory.id)}
-      style={styles.card}
+      isRow
     >
       {memory.kind === 'photo' && memory.uri ? (
         <Image
@@ -62,12 +62,6 @@ export function MemoryCard({ memory, drive, onOpen }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-  },
   preview: {
     width: PREVIEW_SIZE,
     height: PREVIEW_SIZE,

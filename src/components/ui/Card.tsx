@@ -10,16 +10,25 @@ interface Props {
   onPress?: () => void;
   /** What a screen reader says for a pressable card. */
   label?: string;
+  /** Lays the children out side by side, as in a list item. */
+  isRow?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, onPress, label, style }: Props): ReactElement {
-  if (!onPress) return <View style={[styles.card, style]}>{children}</View>;
+export function Card({
+  children,
+  onPress,
+  label,
+  isRow,
+  style,
+}: Props): ReactElement {
+  const cardStyle = [styles.card, isRow && styles.row, style];
+  if (!onPress) return <View style={cardStyle}>{children}</View>;
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
-      style={[styles.card, style]}
+      style={cardStyle}
       pressedStyle={styles.pressed}
     >
       {children}
@@ -35,6 +44,12 @@ const styles = StyleSheet.create({
     borderColor: colors.surfaceVariant,
     backgroundColor: colors.surface,
     overflow: 'hidden',
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
   },
   pressed: { backgroundColor: colors.surfaceVariant },
 });

@@ -3,7 +3,7 @@ import { decode, encode } from '@googlemaps/polyline-codec';
 import { isValidCoordinate, type Coordinate } from './coordinate';
 
 /** Decimal digits of every polyline that the app stores or shares. */
-export const STORED_PRECISION = 5;
+const STORED_PRECISION = 5;
 
 export function encodePolyline(
   line: readonly Coordinate[],

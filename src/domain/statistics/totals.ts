@@ -17,7 +17,7 @@ export interface YearTotals extends PeriodTotals {
 
 const EMPTY_TOTALS: PeriodTotals = { driveCount: 0, distanceM: 0, movingS: 0 };
 
-export function sumTotals(periods: readonly PeriodTotals[]): PeriodTotals {
+function sumTotals(periods: readonly PeriodTotals[]): PeriodTotals {
   return periods.reduce(
     (sum, period) => ({
       driveCount: sum.driveCount + period.driveCount,

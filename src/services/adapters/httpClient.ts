@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import { ProviderError } from 'domain/routing/providerError';
 
-export const PROVIDER_TIMEOUT_MS = 15_000;
+const PROVIDER_TIMEOUT_MS = 15_000;
 
 export interface ProviderEndpoint {
   baseUrl: string;
