@@ -8,12 +8,12 @@ import {
   createPointMarkers,
 } from 'components/map/mapOverlays';
 import { AppText } from 'components/ui/AppText';
+import { IconButton } from 'components/ui/IconButton';
 import { IconDisc } from 'components/ui/IconDisc';
 import type { Coordinate } from 'domain/geometry/coordinate';
 import type { LiveRecording } from 'hooks/record/useLiveRecording';
 import { colors, radius, spacing } from 'theme';
 
-import { GloveIconButton } from './GloveIconButton';
 import { selectLiveLines } from './liveMapSelectors';
 import { RouteProgressPill } from './RouteProgressPill';
 
@@ -91,7 +91,8 @@ export function LiveMap({
       </View>
       <View style={styles.buttons}>
         {snapshot?.position && lines.length > 0 && (
-          <GloveIconButton
+          <IconButton
+            isLarge
             isFloating
             icon={prefersOverview ? 'locate' : 'expand'}
             label={t(

@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from 'components/ui/AppText';
 import { Button } from 'components/ui/Button';
+import { IconButton } from 'components/ui/IconButton';
 import { FREE_LIMIT_HOURS } from 'domain/recording/recordingLimit';
 import { useAppSelector } from 'hooks/common/useAppStore';
 import type { RecordScreenState } from 'hooks/record/useRecordScreen';
 import { selectTier } from 'store/slices/tierSlice';
 import { spacing } from 'theme';
-
-import { GloveIconButton } from './GloveIconButton';
 
 const TOGGLE_ICONS = { pause: 'pause', resume: 'play' } as const;
 
@@ -94,7 +93,9 @@ export function RecordingControls({
       )}
       <View style={styles.row}>
         {isCompact && (
-          <GloveIconButton
+          <IconButton
+            isLarge
+            isFloating
             icon='camera-outline'
             label={t('recording.controls.addMemory')}
             onPress={addMemory}

@@ -4,7 +4,6 @@ import { useWindowDimensions } from 'react-native';
 
 import { StatusView } from 'components/feedback/StatusView';
 import { Page } from 'components/layout/Page';
-import { GloveIconButton } from 'components/recording/GloveIconButton';
 import { LiveMap } from 'components/recording/LiveMap';
 import { RecordingBadges } from 'components/recording/RecordingBadges';
 import { RecordingControls } from 'components/recording/RecordingControls';
@@ -13,6 +12,7 @@ import {
   SpeedReadout,
 } from 'components/recording/RecordingMetrics';
 import { RecordingNotices } from 'components/recording/RecordingNotices';
+import { IconButton } from 'components/ui/IconButton';
 import { useRecordScreen } from 'hooks/record/useRecordScreen';
 
 /** Below this window height the figures and controls shrink, so that a driver need not scroll. */
@@ -48,7 +48,8 @@ export function RecordScreen(): ReactElement {
     <Page
       isLarge
       navigationKind='menu'
-      barTitle={t('common.menu.Record')}
+      // On a small phone the badges need the title's width.
+      barTitle={isCompact && phase ? undefined : t('common.menu.Record')}
       actions={phase && <RecordingBadges phase={phase} signal={signal} />}
       footer={<RecordingControls {...state} isCompact={isCompact} />}
     >
@@ -57,7 +58,8 @@ export function RecordScreen(): ReactElement {
       <RecordingNotices {...state} />
       <LiveMap recording={recording} position={state.position}>
         {isCompact && state.canNavigate && (
-          <GloveIconButton
+          <IconButton
+            isLarge
             isFloating
             icon='navigate-outline'
             label={t('recording.route.navigate')}
