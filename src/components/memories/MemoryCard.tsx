@@ -10,7 +10,7 @@ import type { MemoryKind } from 'domain/memories/memory';
 import type { Drive } from 'domain/recording/drive';
 import { useDriveText } from 'hooks/drives/useDriveText';
 import type { ResolvedMemory } from 'store/queries/memoryQueries';
-import { colors, radius, spacing } from 'theme';
+import { colors, radius } from 'theme';
 
 const PREVIEW_SIZE = 48;
 
