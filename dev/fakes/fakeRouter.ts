@@ -24,6 +24,7 @@ const MAX_DISTANCE_M = 2_000_000;
 const MAX_CHORD_OFFSET_M = 800;
 /** Low enough that a route between two landmarks never leaves their road. */
 const ROAD_BOOK_COST_FACTOR = 0.15;
+const MAX_ROUNDING_OFFSET_M = 1;
 const SPEED_MS = 15;
 /** Above 1, the search trades the cheapest path for speed on long legs. */
 const HEURISTIC_WEIGHT = 1.15;
@@ -52,7 +53,8 @@ function snapPoint(network: RoadNetwork, point: RequestPoint): Snap {
     .sort((first, second) => first.distanceM - second.distanceM);
   let nearest = { road: chords[0].road, vertexIndex: 0, offsetM: Infinity };
   for (const { road, distanceM } of chords) {
-    if (distanceM - MAX_CHORD_OFFSET_M > nearest.offsetM) break;
+    const isOnRoad = nearest.offsetM <= MAX_ROUNDING_OFFSET_M;
+    if (isOnRoad || distanceM - MAX_CHORD_OFFSET_M > nearest.offsetM) break;
     const line = network.getLine(road);
     for (let index = 1; index < line.length; index++) {
       const edge = projectOntoEdge(point, line[index - 1], line[index]);

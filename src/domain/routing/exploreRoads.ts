@@ -1,7 +1,7 @@
 import { measureDistanceM } from 'domain/geometry/geodesy';
 
 import { measureRepeatedFraction, type RoutedPath } from './path';
-import { COMPASS_BEARINGS } from './routePlan';
+import { COMPASS_BEARINGS, type Twistiness } from './routePlan';
 import type { SearchContext } from './searchContext';
 import {
   nudgeToViewpoints,
@@ -13,6 +13,8 @@ import {
 export const EXPLORING_VEHICLE = 'motorcycle';
 
 const POLYGON_COUNT = 8;
+/** These ask for bends at any twistiness. At a low one the others keep to the main road, which alone makes no loop in a valley. */
+const SIDE_ROAD_POLYGON_INDEXES = [1, 4, 7];
 /** How many polygons each of the three retry rounds rescales. */
 const RETRY_COUNTS = [4, 2, 1];
 /** Roads are about this much longer than the polygon that they follow. */
@@ -26,6 +28,8 @@ const MAX_RESCALE_FACTOR = 2;
 interface Polygon extends DetourShape {
   /** The polygon follows the itinerary point with this index. */
   pointIndex: number;
+  /** The twistiness that the router is asked for. */
+  twist: Twistiness;
 }
 
 interface Attempt {
@@ -50,6 +54,7 @@ function createPolygons(
   const offset = random();
   return Array.from({ length: POLYGON_COUNT }, (_value, index) => ({
     pointIndex: longestFirst[index % longestFirst.length],
+    twist: SIDE_ROAD_POLYGON_INDEXES.includes(index) ? 5 : plan.twist,
     bearing: centre + span * ((index + offset) / POLYGON_COUNT - 0.5),
     extraM:
       Math.max(targetM - directM, targetM * MIN_EXTRA_FRACTION) /
@@ -83,7 +88,7 @@ async function requestPolygon(
       ...nudgeToViewpoints(waypoints, viewpoints),
       ...points.slice(pointIndex + 1),
     ],
-    { vehicle: EXPLORING_VEHICLE },
+    { vehicle: EXPLORING_VEHICLE, twist: polygon.twist },
   );
   return { polygon, path, retryCost: computeRetryCost(path, targetM) };
 }

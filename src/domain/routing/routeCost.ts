@@ -8,9 +8,10 @@ import type { SearchContext } from './searchContext';
 /** For scale: retracing 5% of the route costs 0.1, as does missing the distance by 4.5%. */
 const WEIGHTS = {
   distanceError: 4,
-  excessDistanceError: 20,
+  excessDistanceError: 30,
   retracedShare: 2,
-  uncleanRoute: 0.7,
+  excessRetracedShare: 6,
+  uncleanRoute: 1,
   uTurn: 0.15,
   turnsPerKm: 0.15,
   return: 0.05,
@@ -38,7 +39,8 @@ const CURVATURE_OFFSET = 20;
 const NEGLIGIBLE_DISTANCE_ERROR = 0.02;
 /** Past this distance error the cost rises steeply, which leaves a margin inside the tolerance. */
 const COMFORTABLE_DISTANCE_ERROR = 0.1;
-const RETRACED_SHARE_MARGIN = 0.01;
+/** Likewise for retracing, which no gain in curvature should pay for. */
+const COMFORTABLE_RETRACED_SHARE = MAX_CLEAN_RETRACED_SHARE - 0.01;
 /** A route this far off the compass direction still heads that way. */
 const DIRECTION_TOLERANCE_DEGREES = 20;
 
@@ -87,14 +89,15 @@ export function createCostFunction({
     const roadCurvature =
       features.curvatureScore - turnsPerKm * JUNCTION_TURN_BEND_M;
     const isClean =
-      uTurnCount === 0 &&
-      retracedShare <= MAX_CLEAN_RETRACED_SHARE - RETRACED_SHARE_MARGIN;
+      uTurnCount === 0 && retracedShare <= COMFORTABLE_RETRACED_SHARE;
     return (
       WEIGHTS.distanceError *
         Math.max(0, distanceError - NEGLIGIBLE_DISTANCE_ERROR) +
       WEIGHTS.excessDistanceError *
         Math.max(0, distanceError - COMFORTABLE_DISTANCE_ERROR) +
       WEIGHTS.retracedShare * retracedShare +
+      WEIGHTS.excessRetracedShare *
+        Math.max(0, retracedShare - COMFORTABLE_RETRACED_SHARE) +
       WEIGHTS.uTurn * uTurnCount +
       (isClean ? 0 : WEIGHTS.uncleanRoute) +
       WEIGHTS.turnsPerKm * turnsPerKm +
