@@ -21,6 +21,8 @@ const TRANSFORMED_PACKAGES = [
 const BABEL_TRANSFORM = ['babel-jest', { presets: ['babel-preset-expo'] }];
 
 const sharedOptions = {
+  // Reading a global through the sandbox is slow, and the geometry code reads Math constantly.
+  sandboxInjectedGlobals: ['Math'],
   moduleDirectories: ['node_modules', 'src'],
   modulePathIgnorePatterns: ['<rootDir>/.cache/'],
   transformIgnorePatterns: [

@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import {
   Fragment,
+  useState,
   type ComponentType,
   type ReactElement,
   type ReactNode,
@@ -15,6 +16,10 @@ import { Provider } from 'react-redux';
 import { CrashFallback } from 'components/feedback/CrashFallback';
 import { StatusView } from 'components/feedback/StatusView';
 import { ToastHost } from 'components/feedback/toasts';
+import {
+  createDoubleTapDetector,
+  DoubleTapContext,
+} from 'components/ui/doubleTapGuard';
 import { useAppStartup } from 'hooks/common/useAppStartup';
 import { ServicesContext } from 'hooks/common/useServices';
 import { AppNavigation } from 'navigators/AppNavigation';
@@ -49,6 +54,7 @@ export function App({
   store,
   Frame = Fragment,
 }: Props): ReactElement {
+  const [detectDoubleTap] = useState(createDoubleTapDetector);
   return (
     <ServicesContext value={services}>
       <Provider store={store}>
@@ -59,7 +65,9 @@ export function App({
               <StartupGate>
                 <Frame>
                   <ErrorBoundary FallbackComponent={CrashFallback}>
-                    <AppNavigation />
+                    <DoubleTapContext value={detectDoubleTap}>
+                      <AppNavigation />
+                    </DoubleTapContext>
                   </ErrorBoundary>
                   <ToastHost />
                 </Frame>

@@ -106,6 +106,8 @@ const styles = StyleSheet.create({
     maxWidth: MAX_APP_WIDTH,
     alignSelf: 'center',
     overflow: 'hidden',
+    // Dragging selected text in a browser would interrupt a slider or a swipe.
+    userSelect: 'none',
   },
   handle: {
     height: 24,

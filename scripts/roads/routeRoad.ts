@@ -8,7 +8,7 @@ import {
   ProviderError,
   type ProviderFailure,
 } from 'domain/routing/providerError';
-import type { RequestOptions, RouterRoute } from 'domain/routing/routeRequest';
+import type { RouterOptions, RouterRoute } from 'domain/routing/routeRequest';
 import type { ProviderEndpoint } from 'services/adapters/httpClient';
 import { createValhallaRouter } from 'services/adapters/valhallaRouter';
 
@@ -23,7 +23,7 @@ const MIN_SAMPLE_INTERVAL_M = 200;
 
 const NO_COVERAGE_FAILURES: ProviderFailure[] = ['noRoadNearPoint', 'noRoute'];
 
-const REQUEST_OPTIONS: RequestOptions = {
+const REQUEST_OPTIONS: RouterOptions = {
   alternatives: false,
   avoidMotorways: false,
   avoidTolls: false,

@@ -4,6 +4,8 @@ const SCREEN_SIZES = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
 ];
+/** The app ignores a second press at the same position within this time. */
+const DOUBLE_TAP_INTERVAL_MS = 400;
 const ANIMATION_MS = 450;
 
 /** Runs in the page. Doubles body text and, as AppText does, enlarges headings and figures less. */
@@ -37,10 +39,15 @@ function createAppDriver(page) {
   const findText = (text) =>
     page.getByText(text).filter({ visible: true }).first();
 
+  async function press(name, role) {
+    await findControl(name, role).click();
+    await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  }
+
   return {
     findControl,
     findText,
-    press: (name, role) => findControl(name, role).click(),
+    press,
     expectText: (text) => expect(findText(text)).toBeVisible(),
 
     async launch(path = '/') {
@@ -52,8 +59,8 @@ function createAppDriver(page) {
     },
 
     async openMenuEntry(name) {
-      await findControl('Open menu').click();
-      await findControl(name, 'menuitem').click();
+      await press('Open menu');
+      await press(name, 'menuitem');
     },
 
     /** Runs `operation(window.bendwise, argument)` in the page; see dev/browser/testHandle.ts. */

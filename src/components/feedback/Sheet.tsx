@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -18,6 +18,8 @@ import { useServices } from 'hooks/common/useServices';
 import { colors, radius, spacing } from 'theme';
 
 const ENTER_DURATION_MS = 180;
+/** A slow double tap on the control that opened the sheet must not answer or dismiss it. */
+const INPUT_DELAY_MS = 550;
 
 interface Props {
   title: string;
@@ -40,6 +42,12 @@ export function Sheet({
   const insets = useSafeAreaInsets();
 
   useEffect(() => system.interceptBackButton(onDismiss), [system, onDismiss]);
+
+  const [acceptsInput, setAcceptsInput] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setAcceptsInput(true), INPUT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <KeyboardAvoidingView
@@ -67,7 +75,12 @@ export function Sheet({
       >
         <View style={styles.header}>
           {icon && <IconDisc icon={icon} size={40} />}
-          <AppText role='heading' variant='title' style={styles.title}>
+          <AppText
+            role='heading'
+            variant='title'
+            numberOfLines={3}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <IconButton
@@ -85,6 +98,9 @@ export function Sheet({
           {children}
         </ScrollView>
       </Animated.View>
+      {!acceptsInput && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </KeyboardAvoidingView>
   );
 }
@@ -109,7 +125,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

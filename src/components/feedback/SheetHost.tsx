@@ -19,43 +19,54 @@ export type OpenSheet = <Result>(
   options?: { holdsInput: boolean },
 ) => Promise<Result | null>;
 
-export const OpenSheetContext = createContext<OpenSheet | null>(null);
+export interface SheetController {
+  openSheet: OpenSheet;
+  /** Closes the open sheet with null, unless it holds input. */
+  dismissSheet(): void;
+}
+
+export const SheetContext = createContext<SheetController | null>(null);
 
 interface ActiveSheet {
   id: number;
   element: ReactElement;
 }
 
-function createSheetOpener(
+function createSheetController(
   setActiveSheet: (sheet: ActiveSheet | null) => void,
-): OpenSheet {
+): SheetController {
   let latestId = 0;
-  let dismissPrevious: (() => void) | undefined;
+  let closeLatest: ((result: null) => void) | undefined;
   let pendingInput: Promise<unknown> | null = null;
 
   function showSheet<Result>(
     render: RenderSheet<Result>,
   ): Promise<Result | null> {
     return new Promise((resolve) => {
-      dismissPrevious?.();
-      dismissPrevious = () => resolve(null);
+      closeLatest?.(null);
       Keyboard.dismiss();
       const id = ++latestId;
-      const element = render((result) => {
+      const close = (result: Result | null): void => {
         if (id === latestId) setActiveSheet(null);
         resolve(result);
-      });
-      setActiveSheet({ id, element });
+      };
+      closeLatest = close;
+      setActiveSheet({ id, element: render(close) });
     });
   }
 
-  return async (render, options) => {
-    if (pendingInput && options?.holdsInput) return null;
-    while (pendingInput) await pendingInput;
-    const result = showSheet(render);
-    if (options?.holdsInput)
-      pendingInput = result.finally(() => (pendingInput = null));
-    return result;
+  return {
+    async openSheet(render, options) {
+      if (pendingInput && options?.holdsInput) return null;
+      while (pendingInput) await pendingInput;
+      const result = showSheet(render);
+      if (options?.holdsInput)
+        pendingInput = result.finally(() => (pendingInput = null));
+      return result;
+    },
+    dismissSheet() {
+      if (!pendingInput) closeLatest?.(null);
+    },
   };
 }
 
@@ -65,9 +76,9 @@ function createSheetOpener(
  */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const [activeSheet, setActiveSheet] = useState<ActiveSheet | null>(null);
-  const [openSheet] = useState(() => createSheetOpener(setActiveSheet));
+  const [controller] = useState(() => createSheetController(setActiveSheet));
   return (
-    <OpenSheetContext value={openSheet}>
+    <SheetContext value={controller}>
       <View
         style={styles.content}
         aria-hidden={activeSheet !== null}
@@ -80,7 +91,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
           {activeSheet.element}
         </View>
       )}
-    </OpenSheetContext>
+    </SheetContext>
   );
 }
 

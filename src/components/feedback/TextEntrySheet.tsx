@@ -17,6 +17,8 @@ export interface TextEntry {
   maxLength: number;
   isMultiline?: boolean;
   isEmptyAllowed?: boolean;
+  /** Returns the error to show beside the field, or null when the text is valid. */
+  validateText?: (text: string) => string | null;
   /** Receives the trimmed text. When it rejects, the sheet stays open with the text and an error. */
   onSubmit: (text: string) => Promise<unknown>;
 }
@@ -34,6 +36,7 @@ export function TextEntrySheet({
   maxLength,
   isMultiline,
   isEmptyAllowed,
+  validateText,
   onSubmit,
   onClose,
 }: Props): ReactElement {
@@ -45,6 +48,8 @@ export function TextEntrySheet({
   const [submitText, isSubmitting] = useSingleFlight(async () => {
     if (text.trim() === '' && !isEmptyAllowed)
       return setError(t('common.textRequired'));
+    const validationError = validateText?.(text);
+    if (validationError) return setError(validationError);
     await onSubmit(text.trim()).then(
       () => onClose(true),
       () => setError(t('common.saveFailed')),

@@ -38,7 +38,7 @@ function ToastCard({ tone, message, action }: ToastContent): ReactElement {
   return (
     <View style={styles.card}>
       <Icon name={TONE_ICONS[tone]} color={tone} />
-      <AppText variant='label' style={styles.message}>
+      <AppText variant='label' numberOfLines={4} style={styles.message}>
         {message}
       </AppText>
       {action && (
@@ -64,20 +64,19 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  // The offset clears a screen's main button.
+  // The offset clears the navigation bar. A screen's controls are at the bottom, as is the keyboard.
   return (
     <View style={styles.host}>
       <Toast
         config={TOAST_CONFIG}
-        position='bottom'
-        bottomOffset={insets.bottom + sizes.button + spacing.xl}
+        topOffset={insets.top + sizes.touchTarget + spacing.md}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // A hidden toast lies below the screen, where it must not extend its parent.
+  // A hidden toast lies beyond the screen, where it must not extend its parent.
   host: {
     ...StyleSheet.absoluteFill,
     overflow: 'hidden',
@@ -95,5 +94,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceVariant,
     boxShadow: FLOATING_SHADOW,
   },
-  message: { flex: 1, paddingVertical: spacing.lg },
+  message: { flex: 1, minWidth: 0, marginVertical: spacing.lg },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,9 +13,10 @@ export function MemoryMedia({
   memory,
 }: {
   memory: ResolvedMemory;
-}): ReactElement {
+}): ReactElement | null {
   const { t } = useTranslation();
   const { VideoPlayer } = useServices();
+  const isFocused = useIsFocused();
   const [hasFailed, setHasFailed] = useState(false);
 
   if (!memory.uri || hasFailed) {
@@ -32,9 +34,7 @@ export function MemoryMedia({
     accessibilityLabel: t(`memories.kinds.${memory.kind}`),
     onError: () => setHasFailed(true),
   };
-  return memory.kind === 'video' ? (
-    <VideoPlayer {...mediaProps} />
-  ) : (
-    <ZoomablePhoto {...mediaProps} />
-  );
+  if (memory.kind !== 'video') return <ZoomablePhoto {...mediaProps} />;
+  // A video must not play on below another screen.
+  return isFocused ? <VideoPlayer {...mediaProps} /> : null;
 }

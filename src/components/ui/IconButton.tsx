@@ -16,6 +16,8 @@ interface Props {
   /** Sized for gloves. */
   isLarge?: boolean;
   isDisabled?: boolean;
+  /** False where a second tap would act on something else, such as the next row of a list. */
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -26,12 +28,14 @@ export function IconButton({
   isFloating,
   isLarge,
   isDisabled,
+  isRepeatable = true,
 }: Props): ReactElement {
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       style={[
         styles.button,
         isLarge && styles.large,

@@ -3,6 +3,7 @@ import {
   DEFAULT_PLAN_FORM,
   findExceededLimit,
   prefillRoad,
+  removeRoad,
   reverseRoad,
 } from './planForm';
 
@@ -41,6 +42,18 @@ test('reversing swaps the ends of the road', () => {
 test('reversing keeps a start that the user chose', () => {
   const home = { lat: 45, lng: 9 };
   expect(reverseRoad({ ...form, start: home }, road).start).toBe(home);
+});
+
+test('removing a road restores the form from before it', () => {
+  const earlierForm = { ...DEFAULT_PLAN_FORM, avoidTolls: true };
+  expect(removeRoad(prefillRoad(earlierForm, road, false), road)).toEqual(
+    earlierForm,
+  );
+});
+
+test('removing a road keeps a start that the user chose', () => {
+  const home = { lat: 45, lng: 9 };
+  expect(removeRoad({ ...form, start: home }, road).start).toBe(home);
 });
 
 test.each([

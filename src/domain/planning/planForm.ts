@@ -25,7 +25,17 @@ export const planFormSchema = routePreferencesSchema.extend({
   finish: pointSchema.nullable(),
   via: z.array(pointSchema),
   /** The Road Book road that the route follows. */
-  road: z.object({ id: z.string(), isReversed: z.boolean() }).nullable(),
+  road: z
+    .object({
+      id: z.string(),
+      isReversed: z.boolean(),
+      /** The user's own avoid options, which return when the road is removed. */
+      suspendedOptions: routePreferencesSchema.pick({
+        avoidMotorways: true,
+        avoidTolls: true,
+      }),
+    })
+    .nullable(),
 });
 
 export type PlanForm = z.infer<typeof planFormSchema>;
@@ -62,12 +72,17 @@ export function prefillRoad(
   isReversed: boolean,
 ): PlanForm {
   const landmarks = orderLandmarks(road, isReversed);
+  const { avoidMotorways, avoidTolls } = form.road?.suspendedOptions ?? form;
   return {
     ...form,
     start: toPoint(landmarks[0]),
     finish: toPoint(landmarks[landmarks.length - 1]),
     via: [],
-    road: { id: road.id, isReversed },
+    road: {
+      id: road.id,
+      isReversed,
+      suspendedOptions: { avoidMotorways, avoidTolls },
+    },
     targetKm: road.lengthKm,
     direction: null,
     avoidMotorways: false,
@@ -75,20 +90,35 @@ export function prefillRoad(
   };
 }
 
+function isRoadEnd(point: Point | null, { landmarks }: Road): boolean {
+  return [landmarks[0], landmarks[landmarks.length - 1]].some(
+    ({ lat, lng }) => point?.lat === lat && point.lng === lng,
+  );
+}
+
 /** Drives `road` the other way. A start or finish at an end of the road moves to the other end; the user's own points stay. */
 export function reverseRoad(form: PlanForm, road: Road): PlanForm {
-  const isReversed = form.road?.isReversed ?? false;
-  const current = prefillRoad(form, road, isReversed);
-  const reversed = prefillRoad(form, road, !isReversed);
+  const reversed = prefillRoad(form, road, !form.road?.isReversed);
   return {
     ...form,
     road: reversed.road,
-    start:
-      form.start?.label === current.start?.label ? reversed.start : form.start,
-    finish:
-      form.finish?.label === current.finish?.label
-        ? reversed.finish
-        : form.finish,
+    start: isRoadEnd(form.start, road) ? reversed.start : form.start,
+    finish: isRoadEnd(form.finish, road) ? reversed.finish : form.finish,
+  };
+}
+
+/** Removes what `prefillRoad` filled in, and keeps what the user has changed since. */
+export function removeRoad(form: PlanForm, road: Road): PlanForm {
+  return {
+    ...form,
+    ...form.road?.suspendedOptions,
+    road: null,
+    start: isRoadEnd(form.start, road) ? null : form.start,
+    finish: isRoadEnd(form.finish, road) ? null : form.finish,
+    targetKm:
+      form.targetKm === road.lengthKm
+        ? DEFAULT_PLAN_FORM.targetKm
+        : form.targetKm,
   };
 }
 

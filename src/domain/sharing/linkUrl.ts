@@ -1,6 +1,6 @@
-/** Matches the link page and `bendwise://r`, allowing for the query that some apps append. */
+/** Matches the link page and `bendwise://r`, allowing for apps that append a query or escape the #. */
 const LINK_PATTERN =
-  /\/r(?:\/(?:index\.html)?)?(?:\?[^#\s]{0,500})?(?:#([\w-]*)|$)/;
+  /\/r(?:\/(?:index\.html)?)?(?:\?[^#\s]{0,500})?(?:(?:#|%23)([\w-]*)|$)/;
 
 /** The payload is the fragment, which browsers do not send to the server. */
 export function formatLinkUrl(siteUrl: string, payload: string): string {

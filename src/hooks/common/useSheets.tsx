@@ -6,16 +6,15 @@ import {
 } from 'components/feedback/ConfirmationSheet';
 import { OptionSheet, type OptionList } from 'components/feedback/OptionSheet';
 import {
-  OpenSheetContext,
-  type OpenSheet,
+  SheetContext,
+  type SheetController,
 } from 'components/feedback/SheetHost';
 import {
   TextEntrySheet,
   type TextEntry,
 } from 'components/feedback/TextEntrySheet';
 
-export interface Sheets {
-  openSheet: OpenSheet;
+export interface Sheets extends SheetController {
   confirmAction(confirmation: Confirmation): Promise<boolean>;
   /** Resolves with null when dismissed. */
   chooseOption<Value extends string | number>(
@@ -26,10 +25,11 @@ export interface Sheets {
 }
 
 export function useSheets(): Sheets {
-  const openSheet = use(OpenSheetContext);
-  if (!openSheet) throw new Error('useSheets requires a SheetHost ancestor');
+  const controller = use(SheetContext);
+  if (!controller) throw new Error('useSheets requires a SheetHost ancestor');
+  const { openSheet } = controller;
   return {
-    openSheet,
+    ...controller,
     confirmAction: (confirmation) =>
       openSheet<boolean>((close) => (
         <ConfirmationSheet {...confirmation} onClose={close} />

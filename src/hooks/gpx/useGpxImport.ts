@@ -63,11 +63,14 @@ function deleteCopy({ gpxFiles }: Services, uri: string): void {
  */
 export function useGpxImport(request: ImportRequest): GpxImport {
   const services = useServices();
-  const isAllowed = hasFeature(useProGate().tier, 'gpx');
+  const { tier } = useProGate();
   const [update, setUpdate] = useState<{
     request: ImportRequest;
     state: ImportState;
   }>();
+
+  // A downgrade does not take away a file that is already open.
+  const isAllowed = hasFeature(tier, 'gpx') || update?.request === request;
 
   useEffect(() => {
     if (!isAllowed) return;

@@ -6,6 +6,7 @@ import type { AppMapProps } from 'components/map/AppMap';
 import {
   computeCameraBox,
   createDashedLine,
+  createDirectionArrows,
   createPointMarkers,
 } from 'components/map/mapOverlays';
 import type { BoundingBox } from 'domain/geometry/boundingBox';
@@ -109,10 +110,12 @@ export function usePlanScreen(): PlanScreenModel {
       cameraRevision,
       contentKey: road?.id,
       lines: createDashedLine('road', roadLine),
-      markers: createPointMarkers(
-        { start, finish: form.finish, via: form.via },
-        t,
-      ),
+      markers: [
+        ...createDirectionArrows([
+          form.road?.isReversed ? [...roadLine].reverse() : roadLine,
+        ]),
+        ...createPointMarkers({ start, finish: form.finish, via: form.via }, t),
+      ],
       onPress: handleMapTap,
     },
   };

@@ -23,6 +23,9 @@ export interface ProScreenModel {
   activeEntitlement: Entitlement | null;
   /** Opened by a Pro prompt, above the screen that met the limit. */
   isUpgrade: boolean;
+  /** False once the user has the lifetime plan. */
+  canBuy: boolean;
+  /** Without the plan that the user has. */
   plans: BillingPlan[] | 'loading' | 'unavailable';
   selectedPlanId: PlanId;
   notice: BillingNotice | null;
@@ -43,7 +46,10 @@ export function useProScreen(): ProScreenModel {
   const isPro = useAppSelector(selectTier) === 'pro';
   const entitlement = useAppSelector((state) => state.tier.entitlement);
   const { data: plans, isFetching, refetch } = useGetPlansQuery();
-  const [selectedPlanId, selectPlan] = useState<PlanId>('annual');
+  const ownedPlanId = isPro ? entitlement?.plan : undefined;
+  const [chosenPlanId, selectPlan] = useState<PlanId>('annual');
+  const selectedPlanId =
+    chosenPlanId === ownedPlanId ? 'lifetime' : chosenPlanId;
   const [notice, setNotice] = useState<BillingNotice | null>(null);
 
   // Also covers a pending purchase that the store approves while this screen is open.
@@ -73,9 +79,13 @@ export function useProScreen(): ProScreenModel {
   return {
     activeEntitlement: isPro ? entitlement : null,
     isUpgrade,
-    plans: plans ?? (isFetching ? 'loading' : 'unavailable'),
+    canBuy: ownedPlanId !== 'lifetime',
+    plans:
+      plans?.filter(({ id }) => id !== ownedPlanId) ??
+      (isFetching ? 'loading' : 'unavailable'),
     selectedPlanId,
-    notice: isPro && notice === 'pending' ? null : notice,
+    notice:
+      notice === 'pending' && ownedPlanId === chosenPlanId ? null : notice,
     isPurchasing,
     isRestoring,
     selectPlan,

@@ -46,11 +46,14 @@ export function useLiveRecording(isShown: boolean): LiveRecording {
   const isTicking = isVisible && phase === 'recording';
   useEffect(() => {
     if (!isTicking) return;
-    const timer = setInterval(
-      () => setTickMs(clock.getTime()),
-      TICK_INTERVAL_MS,
-    );
-    return () => clearInterval(timer);
+    const readClock = (): void => setTickMs(clock.getTime());
+    // The last tick can be minutes old when the view is shown again.
+    const firstTick = setTimeout(readClock);
+    const timer = setInterval(readClock, TICK_INTERVAL_MS);
+    return () => {
+      clearTimeout(firstTick);
+      clearInterval(timer);
+    };
   }, [isTicking, clock]);
 
   const nowMs = Math.max(tickMs, snapshot?.lastSampleMs ?? 0);

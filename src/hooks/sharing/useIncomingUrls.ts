@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { extractLinkPayload } from 'domain/sharing/linkUrl';
 import { useServices } from 'hooks/common/useServices';
+import { useSheets } from 'hooks/common/useSheets';
 
 const FILE_URL_PATTERN = /^(content|file):/i;
 
@@ -10,6 +11,7 @@ const FILE_URL_PATTERN = /^(content|file):/i;
 export function useIncomingUrls(): void {
   const navigation = useNavigation();
   const { links } = useServices();
+  const { dismissSheet } = useSheets();
 
   useEffect(() => {
     function openUrl(url: string | null): void {
@@ -27,6 +29,11 @@ export function useIncomingUrls(): void {
       .then(openUrl, (error: unknown) =>
         console.warn('Reading the launch URL failed', error),
       );
-    return links.subscribeToUrls(openUrl);
-  }, [links, navigation]);
+    return links.subscribeToUrls((url) => {
+      // An open sheet would stay above the new screen and act on the old one.
+      if (FILE_URL_PATTERN.test(url) || extractLinkPayload(url) !== null)
+        dismissSheet();
+      openUrl(url);
+    });
+  }, [links, navigation, dismissSheet]);
 }

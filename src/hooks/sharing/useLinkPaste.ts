@@ -33,6 +33,8 @@ export function useLinkPaste(): LinkPaste {
       placeholder: t('sharing.pastePlaceholder'),
       submitLabel: t('sharing.pasteSubmit'),
       maxLength: MAX_TEXT_LENGTH,
+      validateText: (text) =>
+        extractLinkPayload(text) === null ? t('sharing.notALink') : null,
       onSubmit: openLink,
     });
   }

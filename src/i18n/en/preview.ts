@@ -16,7 +16,17 @@ export const preview = {
     fewestBumps: 'Fewest bumps',
     twistiest: 'Twistiest',
     shortest: 'Shortest',
-    alternative: 'Alternative',
+    alternative: 'Option {{number}}',
+  },
+  directions: {
+    north: 'N',
+    northEast: 'NE',
+    east: 'E',
+    southEast: 'SE',
+    south: 'S',
+    southWest: 'SW',
+    west: 'W',
+    northWest: 'NW',
   },
   outcomes: {
     directRouteLonger: {
@@ -30,7 +40,7 @@ export const preview = {
     },
   },
   names: {
-    loop: '{{twistiness}} loop, {{date}}',
-    oneWay: '{{twistiness}} route, {{date}}',
+    loop: '{{twistiness}} loop {{direction}}, {{date}}',
+    oneWay: '{{twistiness}} route {{direction}}, {{date}}',
   },
 } as const;

@@ -14,7 +14,7 @@ export const pro = {
     savedRoutes: {
       title: 'The free plan keeps {{freeRoutes}} routes',
       message:
-        'Delete one from your Library to make room, or keep as many as you like with Pro.',
+        'This route is not saved yet. With Pro you can keep as many as you like.',
     },
     passThroughPoints: {
       title: 'The free plan allows {{freePoints}} pass-through points',
@@ -63,7 +63,7 @@ export const pro = {
     renews: 'Renews on {{date}}',
     expires: 'Ends on {{date}}',
     lifetime: 'Yours for good',
-    manageTitle: 'Change or cancel',
+    manageTitle: 'Manage or cancel',
     manage: 'Your subscription is in your app store’s settings.',
   },
   benefits: {
@@ -76,6 +76,7 @@ export const pro = {
   },
   plans: {
     label: 'Plans',
+    change: 'Change plan',
     monthly: { name: 'Monthly', note: 'Cancel any time' },
     annual: { name: 'Annual', note: 'Billed once a year' },
     lifetime: { name: 'Lifetime', note: 'Pay once' },
@@ -83,7 +84,7 @@ export const pro = {
     current: '{{plan}} plan',
   },
   terms:
-    'Subscriptions renew until you cancel them in your app store. Fair use is {{proGenerations}} generated routes a day.',
+    'Subscriptions renew until you cancel them in your app store, even after you buy Lifetime. Fair use is {{proGenerations}} generated routes a day.',
   continueWith: 'Continue with {{plan}}',
   purchasing: 'Waiting for the store…',
   restore: 'Restore purchase',

@@ -62,7 +62,7 @@ export const recording = {
     follow: 'Follow my position',
   },
   route: {
-    approaching: 'Join the route · {{distance}}',
+    approaching: 'Head for the route',
     onRoute: '{{distance}} to go',
     offRoute: 'Off route · {{distance}} to go',
     arrived: 'You have arrived',

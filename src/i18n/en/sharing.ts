@@ -3,7 +3,8 @@ export const sharing = {
   send: 'Send link',
   copy: 'Copy link',
   copied: 'Link copied',
-  failed: 'The link could not be shared. Try again.',
+  failed:
+    'The link could not be shared. Check that your phone has free space and try again.',
   note: 'The route travels inside the link, so nothing is uploaded. Anyone with the link can see it.',
   startChoice: 'What to share',
   hideStart: 'Hide where it starts',
@@ -14,6 +15,7 @@ export const sharing = {
   pasteTitle: 'Open a shared route',
   pasteLabel: 'Route link',
   pastePlaceholder: 'Paste the link here',
+  notALink: 'That is not a Bendwise route link.',
   pasteSubmit: 'Open route',
   sharedWithYou: 'Shared with you',
   saveToLibrary: 'Save to Library',

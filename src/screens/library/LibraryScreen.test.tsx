@@ -119,6 +119,16 @@ describe('Paste link', () => {
     expect(await screen.findByText('Transfăgărășan 🏍️')).toBeVisible();
   });
 
+  it('says so beside the field when the text is no route link', async () => {
+    await renderLibrary([]);
+    await press('Paste link');
+    fireEvent.changeText(await screen.findByLabelText('Route link'), 'hello');
+    await press('Open route');
+    expect(
+      screen.getByText('That is not a Bendwise route link.'),
+    ).toBeOnTheScreen();
+  });
+
   it('asks for a link when the clipboard has none', async () => {
     await renderLibrary([]);
     await press('Paste link');

@@ -34,6 +34,18 @@ describe('an incoming URL', () => {
     expect(await screen.findByText('This link is damaged')).toBeVisible();
   });
 
+  it('closes an open sheet, which belongs to the previous screen', async () => {
+    const { adapters } = await receiveUrl(LINK_URL);
+    await press('Share link');
+    await act(async () => adapters.links.emitUrl('bendwise://r#cut'));
+    expect(screen.queryByText('Copy link')).toBeNull();
+  });
+
+  it('opens a link whose # a chat app has escaped', async () => {
+    await receiveUrl(LINK_URL.replace('#', '%23'));
+    expect(await screen.findByText('Transfăgărășan 🏍️')).toBeVisible();
+  });
+
   it('asks for an update when it has a newer format', async () => {
     await receiveUrl(`bendwise://r#${encodePayload(2, {})}`);
     expect(

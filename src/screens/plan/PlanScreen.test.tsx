@@ -124,6 +124,15 @@ describe('generation', () => {
     ).toBeOnTheScreen();
   });
 
+  test('the form takes no edits during a generation', async () => {
+    const { adapters } = await renderPlan();
+    adapters.router.route = () => new Promise(() => {});
+    await press(/^Generate/);
+    expect(
+      screen.queryByRole('button', { name: 'Add a pass-through point' }),
+    ).toBeNull();
+  });
+
   test('Cancel returns to the form with the count unchanged', async () => {
     const { adapters } = await renderPlan();
     adapters.network.latencyMs = 200;

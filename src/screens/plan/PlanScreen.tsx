@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { MapPage } from 'components/layout/MapPage';
 import { Banner } from 'components/ui/Banner';
@@ -9,7 +10,7 @@ import { ListRow } from 'components/ui/ListRow';
 import { RowGroup } from 'components/ui/RowGroup';
 import { useAppSelector } from 'hooks/common/useAppStore';
 import { usePlanScreen } from 'hooks/plan/usePlanScreen';
-import { sizes } from 'theme';
+import { DISABLED_OPACITY, sizes, spacing } from 'theme';
 
 import { GenerateFooter } from './GenerateFooter';
 import { MapSearchBar } from './MapSearchBar';
@@ -31,17 +32,22 @@ export function PlanScreen(): ReactElement {
     startGeneration,
     cancelGeneration,
   } = usePlanScreen();
+  // An edit now would no longer match the route that is about to open.
+  const isLocked = useAppSelector(
+    (state) => state.generation.progress !== null,
+  );
   const lastRouteName = useAppSelector(
-    (state) => state.generation.latest?.options[0].route.name,
+    ({ generation: { latest } }) =>
+      latest?.options[latest.selectedIndex].route.name,
   );
 
   return (
     <MapPage
       navigationKind='menu'
-      map={map}
+      map={isLocked ? { ...map, onPress: undefined } : map}
       mapClearance={{ top: sizes.touchTarget, bottom: 0 }}
       panelHeight={PANEL_HEIGHTS[picker.mapTapRole ? 'placingPoint' : 'form']}
-      actions={<MapSearchBar picker={picker} />}
+      actions={!isLocked && <MapSearchBar picker={picker} />}
       mapFooter={
         <IconButton
           icon='locate'
@@ -60,31 +66,41 @@ export function PlanScreen(): ReactElement {
         )
       }
     >
-      {road?.status === 'closed' && (
-        <Banner
-          tone='error'
-          icon='warning-outline'
-          title={t('plan.road.closed')}
-          message={road.closureNote}
-        />
-      )}
-      <PointList
-        form={form}
-        road={road}
-        isStartMissing={isStartMissing}
-        onPickPoint={picker.openPicker}
-      />
-      <PreferenceControls />
-      {lastRouteName && (
-        <RowGroup>
-          <ListRow
-            icon='git-branch-outline'
-            title={t('plan.lastRoute')}
-            subtitle={lastRouteName}
-            onPress={() => navigation.navigate('Preview')}
+      <View
+        aria-hidden={isLocked}
+        style={[styles.form, isLocked && styles.locked]}
+      >
+        {road?.status === 'closed' && (
+          <Banner
+            tone='error'
+            icon='warning-outline'
+            title={t('plan.road.closed')}
+            message={road.closureNote}
           />
-        </RowGroup>
-      )}
+        )}
+        <PointList
+          form={form}
+          road={road}
+          isStartMissing={isStartMissing}
+          onPickPoint={picker.openPicker}
+        />
+        <PreferenceControls />
+        {lastRouteName && (
+          <RowGroup>
+            <ListRow
+              icon='git-branch-outline'
+              title={t('plan.lastRoute')}
+              subtitle={lastRouteName}
+              onPress={() => navigation.navigate('Preview')}
+            />
+          </RowGroup>
+        )}
+      </View>
     </MapPage>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.md },
+  locked: { opacity: DISABLED_OPACITY, pointerEvents: 'none' },
+});

@@ -73,7 +73,8 @@ export function PointList({
                 icon='close'
                 color='textSecondary'
                 label={t('plan.road.remove')}
-                onPress={() => dispatch(roadRemoved())}
+                isRepeatable={false}
+                onPress={() => dispatch(roadRemoved(road))}
               />
             </>
           }
@@ -104,6 +105,7 @@ export function PointList({
                 icon='close'
                 color='textSecondary'
                 label={t('plan.removeVia', { number: index + 1 })}
+                isRepeatable={false}
                 onPress={() => dispatch(viaRemoved(index))}
               />
             </>
@@ -131,6 +133,7 @@ export function PointList({
               icon='close'
               color='textSecondary'
               label={t('plan.removeFinish')}
+              isRepeatable={false}
               onPress={() => dispatch(finishRemoved())}
             />
           }

@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from 'components/ui/AppText';
 import { Touchable } from 'components/ui/Touchable';
+import type { GeneratedOption } from 'domain/planning/generation';
 import { useUnitFormatter } from 'hooks/common/useUnitFormatter';
-import type { Generation } from 'store/slices/generationSlice';
+
 import { colors, radius, sizes, spacing } from 'theme';
 
 interface Props {
-  options: Generation['options'];
+  options: GeneratedOption[];
   selectedIndex: number;
   onSelect: (index: number) => void;
 }
@@ -27,7 +28,7 @@ export function OptionTabs({
       aria-label={t('preview.options.label')}
       style={styles.tabs}
     >
-      {options.map(({ kind, route }, index) => {
+      {options.map(({ kind, direction, route }, index) => {
         const isSelected = index === selectedIndex;
         return (
           <Touchable
@@ -41,10 +42,10 @@ export function OptionTabs({
               variant='label'
               color={isSelected ? 'primary' : 'textPrimary'}
             >
-              {t(`preview.options.${kind}`)}
+              {t(`preview.options.${kind}`, { number: index + 1 })}
             </AppText>
             <AppText variant='caption' color='textSecondary'>
-              {formatDistance(route.distanceM).text}
+              {`${formatDistance(route.distanceM).text} · ${t(`preview.directions.${direction}`)}`}
             </AppText>
           </Touchable>
         );

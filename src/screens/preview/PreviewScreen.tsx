@@ -18,10 +18,12 @@ export function PreviewScreen(): ReactElement | null {
   const dispatch = useAppDispatch();
   const { formatDistance } = useUnitFormatter();
   const { recordRoute } = useRouteRecording();
-  const { latest, selectedIndex } = useAppSelector((state) => state.generation);
+  const { latest, isBumpLookupPending } = useAppSelector(
+    (state) => state.generation,
+  );
   if (!latest) return null;
 
-  const { outcome, options, targetKm, isBumpLookupPending } = latest;
+  const { outcome, options, targetKm, selectedIndex } = latest;
   const { route } = options[selectedIndex];
   const heading =
     options.length > 1 ? (

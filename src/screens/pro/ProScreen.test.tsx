@@ -68,3 +68,10 @@ test('a purchase from a prompt returns to the work in progress', async () => {
 
   expect(await screen.findByText('3 of 20')).toBeOnTheScreen();
 });
+
+test('a subscriber can move to the lifetime plan', async () => {
+  await renderPro();
+  await press(/^Continue with Annual/);
+  await press(/^Continue with Lifetime/);
+  expect(await screen.findByText('Lifetime plan')).toBeOnTheScreen();
+});

@@ -5,6 +5,7 @@ import { Page } from 'components/layout/Page';
 import { PageTitle } from 'components/layout/PageTitle';
 import { Banner } from 'components/ui/Banner';
 import { Button } from 'components/ui/Button';
+import { GroupLabel } from 'components/ui/GroupLabel';
 import { useProScreen, type BillingNotice } from 'hooks/pro/useProScreen';
 import type { Tone } from 'theme';
 
@@ -25,6 +26,7 @@ export function ProScreen(): ReactElement {
   const {
     activeEntitlement,
     isUpgrade,
+    canBuy,
     plans,
     selectedPlanId,
     notice,
@@ -46,7 +48,7 @@ export function ProScreen(): ReactElement {
           message={t(`pro.notices.${notice}.message`)}
         />
       )}
-      {!activeEntitlement && Array.isArray(plans) && (
+      {canBuy && Array.isArray(plans) && (
         <Button
           label={
             isPurchasing
@@ -82,8 +84,12 @@ export function ProScreen(): ReactElement {
         subtitle={t(activeEntitlement ? 'pro.status.pro' : 'pro.status.free')}
       />
       {activeEntitlement && <EntitlementCard entitlement={activeEntitlement} />}
-      <BenefitList />
-      {!activeEntitlement && <PlanOptions {...model} />}
+      {activeEntitlement && canBuy ? (
+        <GroupLabel title={t('pro.plans.change')} />
+      ) : (
+        <BenefitList />
+      )}
+      {canBuy && <PlanOptions {...model} />}
     </Page>
   );
 }

@@ -253,7 +253,7 @@ describe('a recording started from a route', () => {
     await deliverFixes(app.adapters, buildSteadyFixes(0, 10));
     await startFromLibrary(app);
     await press('Save and start new');
-    await screen.findByText('Join the route · 5.0 km');
+    await screen.findByText('Head for the route');
     expect(await listDriveStates(app.services)).toMatchObject([
       { state: 'finished' },
       { name: 'Valley run', state: 'recording' },

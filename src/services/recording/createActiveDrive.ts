@@ -31,8 +31,11 @@ export function createActiveDrive(
   t: TFunction,
 ): { drive: ActiveDrive; start: DriveStart } {
   const localStart = dayjs(startMs);
+  // The name of an earlier drive may give that drive's weekday.
+  const routeName =
+    plannedRoute?.source === 'drive' ? undefined : plannedRoute?.name;
   const name =
-    plannedRoute?.name ??
+    routeName ??
     t(`recording.defaultName.${getPartOfDay(localStart.hour())}`, {
       weekday: localStart.format('dddd'),
     });

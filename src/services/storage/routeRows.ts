@@ -47,7 +47,7 @@ const listItemSchema: z.ZodType<RouteListItem> = columnsSchema.extend({
   thumbnail: pathSchema,
 });
 
-const routeSchema: z.ZodType<Route> = columnsSchema.extend({
+export const routeSchema: z.ZodType<Route> = columnsSchema.extend({
   ...pathSchema.shape,
   start: pointSchema,
   finish: pointSchema.nullable(),

@@ -4,6 +4,10 @@ import VIEWPOINTS from 'constants/viewpoints.json';
 import type { Coordinate } from 'domain/geometry/coordinate';
 import { decodePolyline } from 'domain/geometry/polyline';
 import { createGeneratedRoute } from 'domain/planning/createGeneratedRoute';
+import {
+  findRouteDirection,
+  type Generation,
+} from 'domain/planning/generation';
 import { createRoutePlan, findExceededLimit } from 'domain/planning/planForm';
 import type { Road } from 'domain/roads/road';
 import type { Route } from 'domain/routes/route';
@@ -16,6 +20,7 @@ import type { Limit } from 'domain/tiers/limits';
 import type { Services } from 'services/createServices';
 import { locateUser, LocationError } from 'services/planning/locateUser';
 import { createInterfaceYielder } from 'services/createInterfaceYielder';
+import type { RootState } from 'store/createStore';
 import { storageApi } from 'store/queries/storageApi';
 import {
   bumpLookupEnded,
@@ -23,7 +28,6 @@ import {
   generationFailed,
   generationProgressed,
   generationSucceeded,
-  type Generation,
   type GenerationFailure,
 } from 'store/slices/generationSlice';
 import {
@@ -46,27 +50,38 @@ function createGeneration(
 ): Generation {
   const { clock, generateId, i18n } = services;
   const now = dayjs(clock.getTime());
-  const name =
-    road?.name ??
-    i18n.t(plan.finish ? 'preview.names.oneWay' : 'preview.names.loop', {
-      twistiness: i18n.t(`plan.twistLevels.level${plan.twist}`),
-      date: now.format('D MMM'),
-    });
+  const options = result.options.map((option) => {
+    const direction = findRouteDirection(option.polyline);
+    const name =
+      road?.name ??
+      i18n.t(plan.finish ? 'preview.names.oneWay' : 'preview.names.loop', {
+        twistiness: i18n.t(`plan.twistLevels.level${plan.twist}`),
+        direction: i18n.t(`plan.directions.${direction}`).toLowerCase(),
+        date: now.format('D MMM'),
+      });
+    const identity = {
+      id: generateId(),
+      name,
+      createdAt: now.toISOString(),
+      roadId: road?.id ?? null,
+    };
+    return {
+      kind: option.kind,
+      direction,
+      route: createGeneratedRoute(plan, option, identity),
+    };
+  });
   return {
     outcome: result.outcome,
     targetKm: plan.targetKm,
-    // With fewer bumps the search has already made the lookup, and a failed one must not be repeated at once.
-    isBumpLookupPending: !plan.fewerBumps,
-    options: result.options.map((option) => ({
-      kind: option.kind,
-      route: createGeneratedRoute(plan, option, {
-        id: generateId(),
-        name,
-        createdAt: now.toISOString(),
-        roadId: road?.id ?? null,
-      }),
-    })),
+    options,
+    selectedIndex: 0,
   };
+}
+
+/** A data reset also ends a generation, by clearing its progress. */
+function isStopped(state: RootState, signal: AbortSignal): boolean {
+  return signal.aborted || state.generation.progress === null;
 }
 
 /** The user can save a route before its bumps arrive. */
@@ -118,7 +133,8 @@ function searchRoutes(
       seed: services.clock.getTime() % 2 ** 31,
       signal,
       onProgress: (fraction) =>
-        signal.aborted || dispatch(generationProgressed(fraction)),
+        isStopped(getState(), signal) ||
+        dispatch(generationProgressed(fraction)),
       yieldToInterface: createInterfaceYielder(),
     });
     return createGeneration(plan, result, road, services);
@@ -154,17 +170,20 @@ export function generateFromPlan(
     signal.addEventListener('abort', () => dispatch(generationCancelled()));
     try {
       const generation = await dispatch(searchRoutes(road, signal));
-      if (signal.aborted) return { status: 'stopped' };
+      if (isStopped(getState(), signal)) return { status: 'stopped' };
       if (generation.outcome !== 'outsideTarget')
         dispatch(generationCounted(clock.getTime()));
-      dispatch(generationSucceeded(generation));
-      if (generation.isBumpLookupPending)
-        void dispatch(
-          lookUpBumps(generation.options.map(({ route }) => route)),
-        );
+      const routes = generation.options.map(({ route }) => route);
+      // With fewer bumps the search has already made the lookup, and a failed one must not be repeated at once.
+      const isBumpLookupPending = !routes[0].fewerBumps;
+      dispatch(
+        generationSucceeded({ latest: generation, isBumpLookupPending }),
+      );
+      if (isBumpLookupPending) void dispatch(lookUpBumps(routes));
       return { status: 'succeeded' };
     } catch (error) {
-      if (!signal.aborted) dispatch(generationFailed(classifyError(error)));
+      if (!isStopped(getState(), signal))
+        dispatch(generationFailed(classifyError(error)));
       return { status: 'stopped' };
     }
   };

@@ -1,4 +1,5 @@
 import { preferencesLoaded } from 'store/events';
+import { lastGenerationLoaded } from 'store/slices/generationSlice';
 import { lastPlanLoaded } from 'store/slices/planSlice';
 import { startupFailed } from 'store/slices/sessionSlice';
 import type { AppThunk } from 'store/thunk';
@@ -8,8 +9,10 @@ import { verifyEntitlement } from './entitlementActions';
 function loadLastPlan(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { planRepository }) => {
     try {
-      const form = await planRepository.loadPlan();
+      const form = await planRepository.loadForm();
       if (form) dispatch(lastPlanLoaded(form));
+      const generation = await planRepository.loadGeneration();
+      if (generation) dispatch(lastGenerationLoaded(generation));
     } catch (error) {
       console.warn(
         'Reading the last plan failed; Plan starts from its defaults',

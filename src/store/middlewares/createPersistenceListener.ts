@@ -1,7 +1,16 @@
-import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
+import {
+  createListenerMiddleware,
+  isAnyOf,
+  type Middleware,
+} from '@reduxjs/toolkit';
 
 import type { Services } from 'services/createServices';
 import type { RootState } from 'store/createStore';
+import {
+  bumpLookupEnded,
+  generationSucceeded,
+  optionSelected,
+} from 'store/slices/generationSlice';
 import { isPlanEdit } from 'store/slices/planSlice';
 import { settingsChanged } from 'store/slices/settingsSlice';
 import { entitlementVerified, generationCounted } from 'store/slices/tierSlice';
@@ -31,7 +40,16 @@ export function createPersistenceListener(
   });
   startListening({
     matcher: isPlanEdit,
-    effect: (_action, { getState }) => planRepository.savePlan(getState().plan),
+    effect: (_action, { getState }) => planRepository.saveForm(getState().plan),
+  });
+
+  // The system may close the app while another one navigates the first leg of an unsaved route.
+  startListening({
+    matcher: isAnyOf(generationSucceeded, optionSelected, bumpLookupEnded),
+    async effect(_action, { getState }) {
+      const { latest } = getState().generation;
+      if (latest) await planRepository.saveGeneration(latest);
+    },
   });
 
   return middleware;

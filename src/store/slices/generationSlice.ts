@@ -1,11 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Coordinate } from 'domain/geometry/coordinate';
-import type { Route } from 'domain/routes/route';
-import type {
-  GenerationOutcome,
-  RouteOptionKind,
-} from 'domain/routing/generationResult';
+import type { Generation } from 'domain/planning/generation';
 import type { ProviderFailure } from 'domain/routing/providerError';
 import { dataErased } from 'store/events';
 
@@ -18,26 +14,19 @@ export type GenerationFailure =
   | 'fairUseLimit'
   | 'unexpected';
 
-export interface Generation {
-  outcome: GenerationOutcome;
-  targetKm: number;
-  options: { kind: RouteOptionKind; route: Route }[];
-  isBumpLookupPending: boolean;
-}
-
 interface GenerationState {
   /** From 0 to 1 while a generation runs, otherwise null. */
   progress: number | null;
   failure: GenerationFailure | null;
   latest: Generation | null;
-  selectedIndex: number;
+  isBumpLookupPending: boolean;
 }
 
 const initialState: GenerationState = {
   progress: null,
   failure: null,
   latest: null,
-  selectedIndex: 0,
+  isBumpLookupPending: false,
 };
 
 export const generationSlice = createSlice({
@@ -48,10 +37,15 @@ export const generationSlice = createSlice({
       state.progress = payload;
       state.failure = null;
     },
-    generationSucceeded: (_state, { payload }: PayloadAction<Generation>) => ({
-      ...initialState,
-      latest: payload,
-    }),
+    generationSucceeded: (
+      _state,
+      {
+        payload,
+      }: PayloadAction<Pick<GenerationState, 'latest' | 'isBumpLookupPending'>>,
+    ) => ({ ...initialState, ...payload }),
+    lastGenerationLoaded(state, { payload }: PayloadAction<Generation>) {
+      state.latest ??= payload;
+    },
     generationFailed(state, { payload }: PayloadAction<GenerationFailure>) {
       state.progress = null;
       state.failure = payload;
@@ -59,12 +53,12 @@ export const generationSlice = createSlice({
     generationCancelled(state) {
       state.progress = null;
     },
-    optionSelected(state, { payload }: PayloadAction<number>) {
-      state.selectedIndex = payload;
+    optionSelected({ latest }, { payload }: PayloadAction<number>) {
+      if (latest) latest.selectedIndex = payload;
     },
     /** `bumpsByOption` is null when the lookup failed. */
     bumpLookupEnded(
-      { latest },
+      state,
       {
         payload,
       }: PayloadAction<{
@@ -72,8 +66,9 @@ export const generationSlice = createSlice({
         bumpsByOption: Coordinate[][] | null;
       }>,
     ) {
+      const { latest } = state;
       if (latest?.options[0].route.id !== payload.firstRouteId) return;
-      latest.isBumpLookupPending = false;
+      state.isBumpLookupPending = false;
       latest.options.forEach(({ route }, index) => {
         route.bumps = payload.bumpsByOption?.[index] ?? null;
       });
@@ -92,6 +87,7 @@ export const generationSlice = createSlice({
 export const {
   generationProgressed,
   generationSucceeded,
+  lastGenerationLoaded,
   generationFailed,
   generationCancelled,
   optionSelected,

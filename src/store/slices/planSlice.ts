@@ -9,6 +9,7 @@ import type { Point } from 'domain/geometry/coordinate';
 import {
   DEFAULT_PLAN_FORM,
   prefillRoad,
+  removeRoad,
   reverseRoad,
   type PlanForm,
   type PointRole,
@@ -61,11 +62,8 @@ export const planSlice = createSlice({
     ) => prefillRoad(form, payload.road, payload.isReversed),
     roadReversed: (form, { payload: road }: PayloadAction<Road>) =>
       reverseRoad(form, road),
-    roadRemoved(form) {
-      const { start, finish, road, targetKm, avoidMotorways } =
-        DEFAULT_PLAN_FORM;
-      return { ...form, start, finish, road, targetKm, avoidMotorways };
-    },
+    roadRemoved: (form, { payload: road }: PayloadAction<Road>) =>
+      removeRoad(form, road),
   },
   extraReducers: (builder) => {
     builder

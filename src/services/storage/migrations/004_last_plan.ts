@@ -1,6 +1,6 @@
 export const CREATE_LAST_PLAN: string[] = [
   `CREATE TABLE last_plan (
-    id INTEGER PRIMARY KEY CHECK (id = 1),
-    form_json TEXT NOT NULL
+    part TEXT PRIMARY KEY CHECK (part IN ('form', 'generation')),
+    json TEXT NOT NULL
   )`,
 ];
