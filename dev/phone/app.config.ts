@@ -5,8 +5,6 @@ import type { ExpoConfig } from 'expo/config';
 
 import { createExpoConfig } from '../../config/createExpoConfig';
 
-const { GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
-
 const config: ExpoConfig = {
   ...createExpoConfig({
     applicationId: 'app.bendwise.dev',
@@ -15,7 +13,9 @@ const config: ExpoConfig = {
   }),
   name: 'Bendwise Dev',
   extra: {
-    hasMapKeys: Boolean(GOOGLE_MAPS_ANDROID_KEY && GOOGLE_MAPS_IOS_KEY),
+    hasMapKeys: Boolean(
+      process.env.GOOGLE_MAPS_ANDROID_KEY && process.env.GOOGLE_MAPS_IOS_KEY,
+    ),
   },
 };
 

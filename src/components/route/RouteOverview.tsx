@@ -10,10 +10,12 @@ import {
   createPointMarkers,
 } from 'components/map/mapOverlays';
 import { MapTypeButton } from 'components/map/MapTypeButton';
+import { AppText } from 'components/ui/AppText';
 import { Metric, MetricRow } from 'components/ui/Metric';
 import type { Coordinate } from 'domain/geometry/coordinate';
 import { countBends } from 'domain/geometry/curvatureRuns';
 import { decodePath } from 'domain/geometry/polyline';
+import { isGeneratedSource } from 'domain/routes/isGeneratedSource';
 import type { Route } from 'domain/routes/route';
 import { formatDuration } from 'domain/units/duration';
 import { formatNumber } from 'domain/units/unitFormatter';
@@ -35,9 +37,9 @@ interface Props {
   isBumpLookupPending?: boolean;
 }
 
-const PANEL_HEIGHT = 335;
-const BANNER_HEIGHT = 50;
-const MAP_CLEARANCE = { top: 24, bottom: 20 };
+/** What the panel's parts need, in points. */
+const PANEL_HEIGHTS = { base: 345, banner: 60, viewpoints: 40 };
+const MAP_CLEARANCE = { top: 24, bottom: 28 };
 const NO_BUMPS: Coordinate[] = [];
 
 /** The layout that Preview, a saved route and a shared route have in common. */
@@ -69,7 +71,11 @@ export function RouteOverview({
   return (
     <MapPage
       navigationKind='back'
-      panelHeight={PANEL_HEIGHT + (banner ? BANNER_HEIGHT : 0)}
+      panelHeight={
+        PANEL_HEIGHTS.base +
+        (banner ? PANEL_HEIGHTS.banner : 0) +
+        (route.scenic ? PANEL_HEIGHTS.viewpoints : 0)
+      }
       mapClearance={MAP_CLEARANCE}
       map={{
         label: t('preview.map'),
@@ -111,6 +117,11 @@ export function RouteOverview({
       </MetricRow>
       <RouteNotes route={route} isBumpLookupPending={isBumpLookupPending} />
       {children}
+      {isGeneratedSource(route.source) && (
+        <AppText variant='caption' color='textSecondary' isCentered>
+          {t('common.openStreetMapCredit')}
+        </AppText>
+      )}
     </MapPage>
   );
 }

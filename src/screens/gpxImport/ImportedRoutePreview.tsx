@@ -32,6 +32,16 @@ export function ImportedRoutePreview({ route, onSaved }: Props): ReactElement {
           subtitle={t('gpx.fromFile')}
         />
       }
+      banner={
+        gapCount > 0 && (
+          <Banner
+            tone='primary'
+            icon='information-circle-outline'
+            title={t('gpx.gapsTitle', { count: gapCount })}
+            message={t('gpx.gapsMessage')}
+          />
+        )
+      }
       footer={
         <Button
           icon='bookmark-outline'
@@ -41,14 +51,6 @@ export function ImportedRoutePreview({ route, onSaved }: Props): ReactElement {
         />
       }
     >
-      {gapCount > 0 && (
-        <Banner
-          tone='primary'
-          icon='information-circle-outline'
-          title={t('gpx.gapsTitle', { count: gapCount })}
-          message={t('gpx.gapsMessage')}
-        />
-      )}
       <RouteActionBar route={route} hasSaveAction={false} />
     </RouteOverview>
   );

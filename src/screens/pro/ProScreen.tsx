@@ -62,6 +62,7 @@ export function ProScreen(): ReactElement {
               ? undefined
               : plans.find(({ id }) => id === selectedPlanId)?.price
           }
+          variant={activeEntitlement ? 'secondary' : 'primary'}
           isBusy={isPurchasing}
           isDisabled={isRestoring}
           onPress={buyPlan}

@@ -17,6 +17,8 @@ import { useRoadDetail } from 'hooks/roadBook/useRoadDetail';
 import { HeightCard } from './HeightCard';
 import { LandmarkList } from './LandmarkList';
 
+const MAP_CLEARANCE = { top: 16, bottom: 30 };
+
 export function RoadOverview({ road }: { road: Road }): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useUnitFormatter();
@@ -40,6 +42,7 @@ export function RoadOverview({ road }: { road: Road }): ReactElement {
     <MapPage
       navigationKind='back'
       map={map}
+      mapClearance={MAP_CLEARANCE}
       actions={<MapTypeButton />}
 
       mapFooter={
