@@ -26,6 +26,13 @@ interface Props {
   children: ReactNode;
 }
 
+function describeDemoData(): string {
+  if (!ADDRESSES.routerUrl) return 'Demo routes, not real roads';
+  return ADDRESSES.bumpSourceUrl
+    ? 'Development panel'
+    : 'Real roads, demo speed bumps';
+}
+
 function DevelopmentFrame({
   standIns: initialStandIns,
   children,
@@ -64,9 +71,7 @@ function DevelopmentFrame({
           color='textSecondary'
           allowFontScaling={false}
         >
-          {ADDRESSES.routerUrl
-            ? 'Development panel'
-            : 'Demo routes, not real roads'}
+          {describeDemoData()}
         </AppText>
       </Touchable>
       {/* The app treats its roads as constant, so a closure remounts it. */}
