@@ -61,12 +61,14 @@ export function createFakeAdapters({
     bumpSource: createFakeBumpSource(),
   },
 }: Options = {}): FakeAdapters {
+  let seedCount = 0;
   return {
     ...simulateNetwork(providers),
     billing: createFakeBilling(keyValueStore, clock),
     clock,
     databaseFile: createSqlJsDatabaseFile(),
     generateId: () => generateUuid(),
+    generateSeed: () => ++seedCount,
     gpxFiles: createFakeGpxFiles(),
     keyStore: createFakeKeyStore(keyValueStore),
     keyValueStore,

@@ -35,6 +35,7 @@ export async function startPhoneApp(nativeAdapters) {
     ...nativeAdapters,
     bumpSource: createFakeBumpSource(),
     generateId: () => generateUuid(),
+    generateSeed: () => 1,
     router: createFakeRouter(),
   });
   services.recorder.defineLocationTask();

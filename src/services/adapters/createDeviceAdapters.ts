@@ -32,6 +32,7 @@ export function createDeviceAdapters(): AppAdapters {
     clock: { getTime: Date.now },
     databaseFile: createDeviceDatabaseFile(),
     generateId: () => generateUuid(),
+    generateSeed: () => Math.floor(Math.random() * 2 ** 31),
     geocoder: createNominatimGeocoder({ baseUrl: ADDRESSES.geocoderUrl }),
     gpxFiles: createDeviceGpxFiles(),
     keyStore: createDeviceKeyStore(),

@@ -30,6 +30,8 @@ export interface AppAdapters extends Providers {
   clock: Clock;
   databaseFile: DatabaseFile;
   generateId: () => string;
+  /** A 31-bit integer for the route search. */
+  generateSeed: () => number;
   gpxFiles: GpxFiles;
   keyStore: KeyStore;
   keyValueStore: KeyValueStore;

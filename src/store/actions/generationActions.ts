@@ -130,7 +130,7 @@ function searchRoutes(
       requestRoutes: services.router.route,
       fetchBumps: (boxes) => services.bumpSource.near(boxes, signal),
       viewpoints: VIEWPOINTS,
-      seed: services.clock.getTime() % 2 ** 31,
+      seed: services.generateSeed(),
       signal,
       onProgress: (fraction) =>
         isStopped(getState(), signal) ||
