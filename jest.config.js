@@ -32,6 +32,8 @@ const sharedOptions = {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each app test file loads all of React Native, and a worker does not release it.
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     {
       ...sharedOptions,

@@ -1,4 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  cleanup,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
 
 import { App } from 'App';
 import { createAppRuntime } from 'createAppRuntime';
@@ -10,7 +16,8 @@ import { FakeMapView } from '../dev/fakes/FakeMapView';
 const stores = [];
 
 afterEach(async () => {
-  // Cached queries hold timers that would keep the test process alive.
+  // Unmounting starts the expiry timers of cached queries, which would keep the test process alive.
+  cleanup();
   await act(async () => {
     for (const store of stores.splice(0))
       store.dispatch(storageApi.util.resetApiState());

@@ -22,3 +22,10 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => ({
   __esModule: true,
   default: ({ children }) => children,
 }));
+
+// The drawer library probes the deprecated InteractionManager on import, which would warn in every test file.
+const { warn } = console;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated'))
+    warn(message, ...details);
+};
