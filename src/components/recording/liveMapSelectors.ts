@@ -11,7 +11,7 @@ const MAX_PLANNED_VERTEX_COUNT = 3000;
 
 export type LiveMapState = Pick<RecordingState, 'track' | 'plannedRoute'>;
 
-export const selectPlannedSegments = createSelector(
+const selectPlannedSegments = createSelector(
   (state: LiveMapState) => state.plannedRoute,
   (route) =>
     route ? simplifySegments(decodePath(route), MAX_PLANNED_VERTEX_COUNT) : [],

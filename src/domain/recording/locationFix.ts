@@ -12,7 +12,7 @@ import type { SampleInterval } from 'domain/settings/settings';
 
 import type { TrackPoint } from './drive';
 
-export const MAX_ACCURACY_M = 50;
+const MAX_ACCURACY_M = 50;
 
 /** A position as the location provider reports it, before any check. */
 export interface LocationFix extends Coordinate {

@@ -58,6 +58,13 @@ describe('points', () => {
     ).toBeOnTheScreen();
   });
 
+  test('the Android back button closes the point picker', async () => {
+    const { adapters } = await renderPlan();
+    await press('Start: Current location');
+    await act(async () => adapters.system.pressBackButton());
+    expect(screen.queryByText('Start from')).toBeNull();
+  });
+
   test('a pass-through point moves up', async () => {
     await renderPlan();
     await addPassThroughTowns('Peel', 'Ramsey');
